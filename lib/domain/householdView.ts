@@ -1,0 +1,34 @@
+import type {
+  Assignment,
+  CalendarEvent,
+  CaregiverWindow,
+  CareNeed,
+  ConflictRow,
+  Household,
+  Member,
+  Pattern,
+  ShiftType,
+  User,
+} from './rows';
+
+/** Rows by id, without tombstones. */
+export type Table<Row> = ReadonlyMap<string, Row>;
+
+/**
+ * What the screens show: the confirmed rows overlaid with the pending changes. It is immutable,
+ * and a table or row that an update does not touch keeps its identity, so it can be a cache key.
+ */
+export interface HouseholdView {
+  user: User;
+  household: Household;
+  /** The viewer first, then the partner if there is one. */
+  members: readonly Member[];
+  shiftTypes: Table<ShiftType>;
+  patterns: Table<Pattern>;
+  assignments: Table<Assignment>;
+  events: Table<CalendarEvent>;
+  careNeeds: Table<CareNeed>;
+  caregiverWindows: Table<CaregiverWindow>;
+  /** The server's conflict rows, which supply only the acknowledged state. */
+  conflicts: Table<ConflictRow>;
+}
