@@ -1,0 +1,12 @@
+from django.conf import settings
+from rest_framework.request import Request
+
+
+def get_client_ip(request: Request) -> str:
+    """Return the address that the outermost trusted proxy saw, or else the peer's address.
+
+    Each proxy appends its peer to X-Forwarded-For, so earlier entries are the client's own claim.
+    """
+    forwarded_for = request.headers.get("X-Forwarded-For", "")
+    addresses: list[str] = [*forwarded_for.split(","), request.META.get("REMOTE_ADDR", "")]
+    return addresses[-(settings.TRUSTED_PROXY_COUNT + 1) :][0].strip()

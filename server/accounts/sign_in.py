@@ -1,0 +1,84 @@
+"""Sign-in by a one-time code sent to an e-mail address."""
+
+import logging
+import secrets
+from datetime import timedelta
+
+from django.core.mail import send_mail
+from django.db import transaction
+from django.db.models import F
+from django.template.loader import render_to_string
+from django.utils import timezone
+
+from accounts.digests import compute_keyed_digest
+from accounts.errors import EmailUnavailableError, InvalidCodeError
+from accounts.models import SignInCode, User
+from accounts.rate_limits import consume_rate_limit, refund_rate_limit
+
+logger = logging.getLogger(__name__)
+
+CODE_LENGTH = 6
+CODE_LIFETIME_MINUTES = 10
+MAX_ATTEMPT_COUNT = 5
+
+
+def request_sign_in_code(*, email: str, language: str, client_ip: str) -> None:
+    """E-mail a new code that replaces the last one. A failed delivery changes nothing."""
+    subjects_by_limit = {
+        "sign_in_ip_hourly": client_ip,
+        "sign_in_address_daily": email,
+        "sign_in_address_hourly": email,
+    }
+    # One transaction, so that a request refused by one limit counts toward none.
+    with transaction.atomic():
+        for limit_name, subject in subjects_by_limit.items():
+            consume_rate_limit(limit_name=limit_name, subject=subject)
+
+    code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
+    try:
+        _send_code(email=email, code=code, language=language)
+    except OSError as error:
+        # The text of an SMTP error can quote the recipient.
+        logger.error("Sending a sign-in code failed with %s.", type(error).__name__)
+        for limit_name, subject in subjects_by_limit.items():
+            refund_rate_limit(limit_name=limit_name, subject=subject)
+        raise EmailUnavailableError from None
+
+    SignInCode.objects.update_or_create(
+        email_digest=compute_keyed_digest(email),
+        defaults={
+            "code_digest": _hash_code(email=email, code=code),
+            "language": language,
+            "attempt_count": 0,
+            "expires_at": timezone.now() + timedelta(minutes=CODE_LIFETIME_MINUTES),
+        },
+    )
+
+
+def verify_sign_in_code(*, email: str, code: str) -> User:
+    """Use up `code` and return the user of `email`, who is created on the first sign-in."""
+    codes = SignInCode.objects.filter(
+        email_digest=compute_keyed_digest(email), expires_at__gt=timezone.now()
+    )
+    # Each conditional statement succeeds for a bounded number of parallel requests.
+    codes_with_attempts = codes.filter(attempt_count__lt=MAX_ATTEMPT_COUNT)
+    if not codes_with_attempts.update(attempt_count=F("attempt_count") + 1):
+        raise InvalidCodeError
+    matching_codes = codes.filter(code_digest=_hash_code(email=email, code=code))
+    language = matching_codes.values_list("language", flat=True).first()
+    deleted_count, _ = matching_codes.delete()
+    if not deleted_count:
+        raise InvalidCodeError
+    user, _ = User.objects.get_or_create(email=email, defaults={"language": language})
+    return user
+
+
+def _hash_code(*, email: str, code: str) -> str:
+    return compute_keyed_digest(f"{code}:{email}")
+
+
+def _send_code(*, email: str, code: str, language: str) -> None:
+    context = {"code": code, "lifetime_minutes": CODE_LIFETIME_MINUTES}
+    subject = render_to_string(f"accounts/{language}/sign_in_subject.txt", context)
+    body = render_to_string(f"accounts/{language}/sign_in_body.txt", context)
+    send_mail(subject.strip(), body, from_email=None, recipient_list=[email])

@@ -1,0 +1,14 @@
+from typing import NamedTuple
+
+from core.choices import Colour
+
+
+class DemoMember(NamedTuple):
+    email: str
+    display_name: str
+    colour: Colour
+
+
+ANA = DemoMember("ana@example.com", "Ana", Colour.ROSE)
+LUIS = DemoMember("luis@example.com", "Luis", Colour.BLUE)
+DEMO_MEMBERS = [ANA, LUIS]
