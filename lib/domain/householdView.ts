@@ -32,3 +32,19 @@ export interface HouseholdView {
   /** The server's conflict rows, which supply only the acknowledged state. */
   conflicts: Table<ConflictRow>;
 }
+
+/** The part of a view that the scheduling rules read. The order of its members is irrelevant. */
+export interface Schedule extends Pick<
+  HouseholdView,
+  'members' | 'shiftTypes' | 'assignments' | 'events' | 'careNeeds' | 'caregiverWindows'
+> {
+  household: Pick<Household, 'timeZone'>;
+}
+
+export function createTable<Row extends { id: string }>(rows: readonly Row[]): Table<Row> {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+export function getPartner({ user, members }: HouseholdView): Member | null {
+  return members.find((member) => member.id !== user.id) ?? null;
+}

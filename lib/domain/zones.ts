@@ -2,20 +2,27 @@
 import { tzOffset } from '@date-fns/tz';
 
 import {
+  addDays,
+  type DateRange,
   DAY_MS,
+  endsOnNextDate,
   fromEpochDay,
   fromMinuteOfDay,
   MINUTE_MS,
   toEpochDay,
   toMinuteOfDay,
 } from './dates';
-import type { LocalDate, LocalTime } from './rows';
+import type { Interval } from './intervals';
+import { memoize } from './memoize';
+import type { IsoInstant, LocalDate, LocalTime } from './rows';
 
 /** Milliseconds since 1970-01-01T00:00:00Z. */
 export type Instant = number;
 
-/** Returns how many milliseconds `timeZone` is ahead of UTC at `instant`. */
-export function getOffset(timeZone: string, instant: Instant): number {
+/** A local date and time, encoded as the instant at which a UTC clock shows them. */
+export type WallClock = number;
+
+function readOffset(timeZone: string, instant: Instant): number {
   const offsetMinutes = tzOffset(timeZone, new Date(instant));
   if (Number.isNaN(offsetMinutes)) {
     throw new RangeError(`timeZone "${timeZone}" has no UTC offset at instant ${instant}.`);
@@ -23,22 +30,84 @@ export function getOffset(timeZone: string, instant: Instant): number {
   return offsetMinutes * MINUTE_MS;
 }
 
+/** `tzOffset` formats a date with `Intl`, which is too slow to call for every conversion. */
+const getOffsetCache = memoize((timeZone: string) => {
+  const getOffsetAtMinute = memoize((minute: number) => readOffset(timeZone, minute * MINUTE_MS));
+  const getOffsetAt = (instant: Instant) => getOffsetAtMinute(Math.floor(instant / MINUTE_MS));
+  /** Returns null when the offset changes during the UTC day. */
+  const getOffsetOfDay = memoize((epochDay: number) => {
+    const offset = getOffsetAt(epochDay * DAY_MS);
+    return offset === getOffsetAt((epochDay + 1) * DAY_MS) ? offset : null;
+  });
+  return { getOffsetAt, getOffsetOfDay };
+});
+
+/** Returns how many milliseconds `timeZone` is ahead of UTC at `instant`. */
+export function getOffset(timeZone: string, instant: Instant): number {
+  const cache = getOffsetCache(timeZone);
+  return cache.getOffsetOfDay(Math.floor(instant / DAY_MS)) ?? cache.getOffsetAt(instant);
+}
+
+export function toWallClock(instant: Instant, timeZone: string): WallClock {
+  return instant + getOffset(timeZone, instant);
+}
+
 /** A nonexistent time moves forward by the gap; an ambiguous time is its first instant. */
-export function toInstant(date: LocalDate, time: LocalTime, timeZone: string): Instant {
-  const wallClock = toEpochDay(date) * DAY_MS + toMinuteOfDay(time) * MINUTE_MS;
+export function fromWallClock(wallClock: WallClock, timeZone: string): Instant {
   const earlierOffset = getOffset(timeZone, wallClock - DAY_MS);
+  if (getOffset(timeZone, wallClock - earlierOffset) === earlierOffset) {
+    return wallClock - earlierOffset;
+  }
   const laterOffset = getOffset(timeZone, wallClock + DAY_MS);
-  const validOffset = [earlierOffset, laterOffset].find(
-    (offset) => getOffset(timeZone, wallClock - offset) === offset,
-  );
-  return wallClock - (validOffset ?? earlierOffset);
+  const exists = getOffset(timeZone, wallClock - laterOffset) === laterOffset;
+  return wallClock - (exists ? laterOffset : earlierOffset);
+}
+
+export function toInstant(date: LocalDate, time: LocalTime, timeZone: string): Instant {
+  return fromWallClock(toEpochDay(date) * DAY_MS + toMinuteOfDay(time) * MINUTE_MS, timeZone);
 }
 
 export function toLocalDate(instant: Instant, timeZone: string): LocalDate {
-  return fromEpochDay(Math.floor((instant + getOffset(timeZone, instant)) / DAY_MS));
+  return fromEpochDay(Math.floor(toWallClock(instant, timeZone) / DAY_MS));
+}
+
+export function toLocalMinute(instant: Instant, timeZone: string): number {
+  return Math.floor((toWallClock(instant, timeZone) % DAY_MS) / MINUTE_MS);
 }
 
 export function toLocalTime(instant: Instant, timeZone: string): LocalTime {
-  const wallClock = instant + getOffset(timeZone, instant);
-  return fromMinuteOfDay(Math.floor((wallClock % DAY_MS) / MINUTE_MS));
+  return fromMinuteOfDay(toLocalMinute(instant, timeZone));
+}
+
+/** Formats `instant` to the second, as the server does. */
+export function toIsoInstant(instant: Instant): IsoInstant {
+  return `${new Date(instant).toISOString().slice(0, 19)}Z`;
+}
+
+/** Returns the interval of a period that starts on `date`. A clock change can leave it empty. */
+export function getPeriodInterval(
+  date: LocalDate,
+  start: LocalTime,
+  end: LocalTime,
+  timeZone: string,
+): Interval {
+  const endDate = endsOnNextDate(start, end) ? addDays(date, 1) : date;
+  return { start: toInstant(date, start, timeZone), end: toInstant(endDate, end, timeZone) };
+}
+
+/** Returns the interval from the first midnight of `range` to the midnight after it. */
+export function getRangeInterval({ from, to }: DateRange, timeZone: string): Interval {
+  return {
+    start: toInstant(from, '00:00', timeZone),
+    end: toInstant(addDays(to, 1), '00:00', timeZone),
+  };
+}
+
+export function getDayInterval(date: LocalDate, timeZone: string): Interval {
+  return getRangeInterval({ from: date, to: date }, timeZone);
+}
+
+/** Returns the local dates that `interval` overlaps. */
+export function getIntervalRange({ start, end }: Interval, timeZone: string): DateRange {
+  return { from: toLocalDate(start, timeZone), to: toLocalDate(end - 1, timeZone) };
 }

@@ -1,0 +1,92 @@
+import { CONFLICT_HORIZON_DAYS } from '@/constants/limits';
+
+import { createRange, type DateRange } from '../dates';
+import type { HouseholdView, Schedule, Table } from '../householdView';
+import { compareByStart, overlaps, subtractIntervals } from '../intervals';
+import { memoizeByIdentity } from '../memoize';
+import type { ConflictRow, LocalDate, Member } from '../rows';
+import {
+  type BusyPeriod,
+  isOccurrenceOf,
+  listBusyPeriods,
+  preventsChildcare,
+} from '../rules/busyTime';
+import { type DetectedConflict, detectConflicts } from '../rules/detection';
+
+export interface Conflict extends DetectedConflict {
+  isAcknowledged: boolean;
+}
+
+export interface MemberReasons {
+  member: Member;
+  /** Sorted by start, and empty for a member who is free. */
+  reasons: BusyPeriod[];
+}
+
+const indexAcknowledgedRows = memoizeByIdentity((rows: Table<ConflictRow>) => {
+  const acknowledgedRows = Array.from(rows.values()).filter((row) => row.state === 'acknowledged');
+  return new Map(acknowledgedRows.map((row) => [row.fingerprint, row]));
+});
+
+export function hasSameIntervals(
+  row: Pick<ConflictRow, 'intervals'>,
+  conflict: DetectedConflict,
+): boolean {
+  return (
+    row.intervals.length === conflict.intervals.length &&
+    row.intervals.every(({ start, end }, index) => {
+      const interval = conflict.intervals[index];
+      return Date.parse(start) === interval?.start && Date.parse(end) === interval.end;
+    })
+  );
+}
+
+/** Returns the conflicts dated within `range`, sorted by start. */
+export function listConflicts(view: HouseholdView, range: DateRange): Conflict[] {
+  const acknowledgedRows = indexAcknowledgedRows(view.conflicts);
+  return detectConflicts(view, range).map((conflict) => {
+    const row = acknowledgedRows.get(conflict.fingerprint);
+    return { ...conflict, isAcknowledged: row !== undefined && hasSameIntervals(row, conflict) };
+  });
+}
+
+/** Returns the conflicts of the 60 dates from `today`. All callers share one result per view. */
+export const listUpcomingConflicts = memoizeByIdentity(
+  (view: HouseholdView, today: LocalDate): readonly Conflict[] =>
+    listConflicts(view, createRange(today, CONFLICT_HORIZON_DAYS)),
+);
+
+/** Returns the conflicts within `range` that `after` has and `before` lacks, or has shorter. */
+export function listAddedConflicts(
+  before: Schedule,
+  after: Schedule,
+  range: DateRange,
+): DetectedConflict[] {
+  const existing = new Map(
+    detectConflicts(before, range).map((conflict) => [conflict.fingerprint, conflict.intervals]),
+  );
+  return detectConflicts(after, range).filter(({ fingerprint, intervals }) =>
+    intervals.some((item) => subtractIntervals(item, existing.get(fingerprint) ?? []).length > 0),
+  );
+}
+
+function isReasonFor({ type, source, refIds }: DetectedConflict, period: BusyPeriod): boolean {
+  if (source.kind === 'careNeed') return preventsChildcare(period);
+  if (type === 'self_overlap') {
+    return period.kind !== 'event' && refIds.includes(period.assignment.id);
+  }
+  return !isOccurrenceOf(period, source.event.id);
+}
+
+/** Returns what keeps each involved member busy during `conflict`. */
+export function explainConflict(schedule: Schedule, conflict: DetectedConflict): MemberReasons[] {
+  return schedule.members
+    .filter((member) => conflict.userIds.includes(member.id))
+    .map((member) => ({
+      member,
+      reasons: listBusyPeriods(schedule, member.id, conflict)
+        .filter((period) => conflict.intervals.some((interval) => overlaps(interval, period)))
+        .filter((period) => isReasonFor(conflict, period))
+        .sort(compareByStart),
+    }));
+}

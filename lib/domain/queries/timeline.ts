@@ -1,0 +1,121 @@
+import { MINUTES_PER_DAY } from '../dates';
+import type { HouseholdView } from '../householdView';
+import { type Interval, overlaps } from '../intervals';
+import type { Assignment, LocalDate, Member } from '../rows';
+import { getAssignment } from '../rules/assignments';
+import type { BusyPeriod } from '../rules/busyTime';
+import { type Coverage, getCoverage } from '../rules/coverage';
+import { groupOccurrencesByDate, listOccurrences, type Occurrence } from '../rules/occurrences';
+import { listParticipants } from '../rules/participants';
+import { listShiftSegments } from '../rules/shifts';
+import {
+  type CaregiverPeriod,
+  type CarePeriod,
+  listCaregiverPeriods,
+  listCarePeriods,
+} from '../rules/windows';
+import { getDayInterval, getIntervalRange, toLocalMinute } from '../zones';
+import { type Conflict, listConflicts } from './conflicts';
+import { assignLanes, type Lane } from './lanes';
+import { getShiftChip, type ShiftChip } from './month';
+
+/** Lanes leave room to draw every event at least this many minutes long. */
+export const MIN_EVENT_BLOCK_MINUTES = 30;
+
+/** An item clipped to the day and positioned by wall-clock minute, from 0 to 1440. */
+export interface Block<Item> {
+  item: Item;
+  startMinute: number;
+  endMinute: number;
+  startsEarlier: boolean;
+  endsLater: boolean;
+}
+
+export interface MemberColumn {
+  member: Member;
+  assignment: Assignment | null;
+  chip: ShiftChip;
+  /** Shift segments, then timed occurrences. */
+  blocks: (Block<BusyPeriod> & Lane)[];
+}
+
+export interface DayTimeline {
+  date: LocalDate;
+  coverage: Coverage;
+  /** The viewer's column is first. */
+  columns: MemberColumn[];
+  allDayEvents: Occurrence[];
+  careBlocks: Block<CarePeriod>[];
+  caregiverBlocks: Block<CaregiverPeriod>[];
+  /** One block for each interval of a conflict. */
+  conflictBlocks: Block<Conflict>[];
+  /** The conflicts that are dated this day or reach into it. */
+  conflicts: Conflict[];
+}
+
+function getBlockExtent({ item, startMinute, endMinute }: Block<BusyPeriod>): Interval {
+  const minLength = item.kind === 'event' ? MIN_EVENT_BLOCK_MINUTES : 0;
+  return { start: startMinute, end: Math.max(endMinute, startMinute + minLength) };
+}
+
+function listDayConflicts(view: HouseholdView, date: LocalDate, day: Interval): Conflict[] {
+  const { timeZone } = view.household;
+  const householdDay = getDayInterval(date, timeZone);
+  // A conflict that reaches into the day starts no earlier than its source does.
+  const spans = [day, householdDay, ...listOccurrences(view, day), ...listCarePeriods(view, day)];
+  const start = Math.min(...spans.map((span) => span.start));
+  const end = Math.max(day.end, householdDay.end);
+  return listConflicts(view, getIntervalRange({ start, end }, timeZone)).filter(
+    (conflict) => conflict.date === date || conflict.intervals.some((item) => overlaps(item, day)),
+  );
+}
+
+/** Lays out `date` in the viewer's zone. */
+export function buildTimeline(view: HouseholdView, date: LocalDate): DayTimeline {
+  const { timeZone } = view.user;
+  const day = getDayInterval(date, timeZone);
+  const occurrences = groupOccurrencesByDate(view, { from: date, to: date }).get(date) ?? [];
+  const conflicts = listDayConflicts(view, date, day);
+
+  function position<Item>(item: Item, { start, end }: Interval): Block<Item> {
+    const startMinute = start <= day.start ? 0 : toLocalMinute(start, timeZone);
+    const endMinute = end >= day.end ? MINUTES_PER_DAY : toLocalMinute(end, timeZone);
+    return {
+      item,
+      startMinute,
+      // Within a repeated hour, the end can show an earlier time than the start.
+      endMinute: Math.max(startMinute, endMinute),
+      startsEarlier: start < day.start,
+      endsLater: end > day.end,
+    };
+  }
+
+  function buildColumn(member: Member): MemberColumn {
+    const events = occurrences.filter(
+      ({ event }) => !event.allDay && listParticipants(event, view.members).includes(member),
+    );
+    const periods = [...listShiftSegments(view, member.id, day), ...events];
+    const blocks = periods.map((period) => position(period, period));
+    return {
+      member,
+      assignment: getAssignment(view, member.id, date),
+      chip: getShiftChip(view, member.id, date),
+      blocks: assignLanes(blocks, getBlockExtent),
+    };
+  }
+
+  return {
+    date,
+    coverage: getCoverage(view, date, conflicts),
+    columns: view.members.map(buildColumn),
+    allDayEvents: occurrences.filter(({ event }) => event.allDay),
+    careBlocks: listCarePeriods(view, day).map((period) => position(period, period)),
+    caregiverBlocks: listCaregiverPeriods(view, day).map((period) => position(period, period)),
+    conflictBlocks: conflicts.flatMap((conflict) =>
+      conflict.intervals
+        .filter((interval) => overlaps(interval, day))
+        .map((interval) => position(conflict, interval)),
+    ),
+    conflicts,
+  };
+}
