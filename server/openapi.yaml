@@ -147,6 +147,113 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: A service that the request needs is unavailable.
+  /holidays:
+    get:
+      operationId: listHolidays
+      description: List the public holidays of one year, by date.
+      parameters:
+      - in: query
+        name: country
+        schema:
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: language
+        schema:
+          enum:
+          - en
+          - es
+          type: string
+          default: en
+          minLength: 1
+      - in: query
+        name: region
+        schema:
+          type: string
+          default: ''
+          maxLength: 40
+      - in: query
+        name: year
+        schema:
+          type: integer
+          maximum: 2099
+          minimum: 2000
+        required: true
+      tags:
+      - holidays
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Holiday'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The bearer token is missing, unknown or revoked.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: A service that the request needs is unavailable.
+  /holidays/regions:
+    get:
+      operationId: listHolidayRegions
+      description: List the regions of a country that have their own holiday table,
+        by name.
+      parameters:
+      - in: query
+        name: country
+        schema:
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - holidays
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/HolidayRegion'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The request is invalid.
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The bearer token is missing, unknown or revoked.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: A service that the request needs is unavailable.
   /households:
     post:
       operationId: createHousehold
@@ -275,6 +382,33 @@ components:
           type: string
       required:
       - status
+    Holiday:
+      type: object
+      properties:
+        country:
+          type: string
+        date:
+          type: string
+          format: date
+        localName:
+          type: string
+        name:
+          type: string
+      required:
+      - country
+      - date
+      - localName
+      - name
+    HolidayRegion:
+      type: object
+      properties:
+        code:
+          type: string
+        name:
+          type: string
+      required:
+      - code
+      - name
     Household:
       type: object
       properties:
