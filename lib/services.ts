@@ -1,13 +1,20 @@
 import type { i18n } from 'i18next';
 
 import type { Adapters } from '@/lib/adapters/types';
+import type { HolidayRegion, OnboardingProfile } from '@/lib/api/types';
 import type { Edit } from '@/lib/domain/edits';
-import type { User } from '@/lib/domain/rows';
-import type { Stores } from '@/lib/stores/createStores';
+import type { HouseholdView } from '@/lib/domain/householdView';
+import type { HolidayQuery, Stores } from '@/lib/stores/createStores';
 
-export type OnboardingProfile = Pick<User, 'displayName' | 'colour' | 'timeZone' | 'country'>;
+export type { OnboardingProfile };
 
-/** Operations that need a connection. Each rejects with an `ApiError`. */
+/** Edits, or a function that builds them from the view as every earlier commit has left it. */
+export type EditSource = readonly Edit[] | ((view: HouseholdView) => readonly Edit[]);
+
+/** What a module that only produces effects needs from the app. */
+export type ServiceContext = Pick<Services, 'adapters' | 'stores' | 'i18n'>;
+
+/** Operations that need a connection. `describeError` turns a rejection into a sentence. */
 export interface AccountService {
   requestCode(email: string): Promise<void>;
   verifyCode(email: string, code: string): Promise<void>;
@@ -16,7 +23,7 @@ export interface AccountService {
   renewInviteCode(): Promise<void>;
   leaveHousehold(): Promise<void>;
   deleteAccount(): Promise<void>;
-  /** Also succeeds offline. */
+  /** Also succeeds offline. Unsent changes are sent when the same user signs in again. */
   signOut(): Promise<void>;
 }
 
@@ -27,13 +34,19 @@ export interface Services {
   i18n: i18n;
   account: AccountService;
   /**
-   * Stores `edits` in the pending queue, updates the view and starts a sync. Rejects, leaving the
-   * view unchanged, when the storage write fails.
+   * Stores the edits in the pending queue, updates the view and starts a sync. When the storage
+   * write fails it shows a toast and rejects, leaving the view unchanged.
    */
-  commitEdits(edits: readonly Edit[]): Promise<void>;
-  /** Pushes and pulls now. Failures are reported through the `syncStatus` store. */
+  commitEdits(edits: EditSource): Promise<void>;
+  /**
+   * Pushes and pulls now. Failures are reported through the `syncStatus` store. Without `start`,
+   * as in a background task, it restores the session first and leaves no timer or socket running.
+   */
   syncNow(): Promise<void>;
-  /** Restores the stored session and starts syncing. */
+  /** Fills the `holidays` store from the cache or the server. A failure leaves it unchanged. */
+  loadHolidays(query: HolidayQuery): Promise<void>;
+  listHolidayRegions(country: string): Promise<HolidayRegion[]>;
+  /** Restores the stored session and starts syncing. It does not wait for the network. */
   start(): Promise<void>;
   stop(): void;
 }

@@ -1,4 +1,5 @@
 /** Everything that the app takes from its platform. An entry point supplies one implementation. */
+import type { AxiosRequestConfig } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { LocalDate } from '@/lib/domain/rows';
@@ -86,8 +87,18 @@ export interface Clock {
   startTimer(callback: () => void, delayMs: number): () => void;
 }
 
+/** The subset of `WebSocket` that the app uses. */
+export interface LiveSocket {
+  addEventListener(type: 'open' | 'message' | 'close', listener: () => void): void;
+  send(data: string): void;
+  close(): void;
+}
+
 export interface Adapters {
   apiBaseUrl: string;
+  /** The transport of axios: the name of a built-in one, such as `xhr`, or a function. */
+  httpAdapter: AxiosRequestConfig['adapter'];
+  openSocket(url: string): LiveSocket;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
   pushGateway: PushGateway;

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { NotificationPermission } from '@/lib/adapters/types';
 import type { HouseholdView } from '@/lib/domain/householdView';
-import type { Language, User } from '@/lib/domain/rows';
+import type { Holiday, Language, User } from '@/lib/domain/rows';
 import type { Instant } from '@/lib/domain/zones';
 
 export type SessionState =
@@ -11,9 +11,22 @@ export type SessionState =
   /** `user.householdId` says whether onboarding is complete. */
   | { status: 'signedIn'; user: User };
 
+export type ViewUpdateCause =
+  | 'localEdit'
+  /** The server rejected a pending change, which the view no longer shows. */
+  | 'rejection'
+  | 'pull'
+  /** The first pull after signing in, joining a household or losing the cache. */
+  | 'firstPull'
+  | 'cacheLoad'
+  /** The user signed out or has no household. */
+  | 'cleared';
+
+/** `subscribe((state, previousState) => …)` observes each update of the view with its cause. */
 export interface ReplicaState {
   /** Null without a household, and until the first pull or the cache has been read. */
   view: HouseholdView | null;
+  cause: ViewUpdateCause;
 }
 
 export interface SyncStatusState {
@@ -34,18 +47,32 @@ export interface NotificationState {
   permission: NotificationPermission;
 }
 
+export interface HolidayQuery {
+  country: string;
+  region: string | null;
+  year: number;
+}
+
+/** The loaded holidays by `getHolidayKey`. */
+export type HolidayState = Record<string, readonly Holiday[]>;
+
+export function getHolidayKey({ country, region, year }: HolidayQuery): string {
+  return `${country}/${region ?? ''}/${year}`;
+}
+
 export interface Stores {
   session: StoreApi<SessionState>;
   replica: StoreApi<ReplicaState>;
   syncStatus: StoreApi<SyncStatusState>;
   preferences: StoreApi<PreferencesState>;
   notifications: StoreApi<NotificationState>;
+  holidays: StoreApi<HolidayState>;
 }
 
 export function createStores(): Stores {
   return {
     session: createStore<SessionState>(() => ({ status: 'restoring' })),
-    replica: createStore<ReplicaState>(() => ({ view: null })),
+    replica: createStore<ReplicaState>(() => ({ view: null, cause: 'cleared' })),
     syncStatus: createStore<SyncStatusState>(() => ({
       isOffline: false,
       lastSyncedAt: null,
@@ -57,5 +84,6 @@ export function createStores(): Stores {
       calendarMode: 'month',
     })),
     notifications: createStore<NotificationState>(() => ({ permission: 'undetermined' })),
+    holidays: createStore<HolidayState>(() => ({})),
   };
 }

@@ -1,0 +1,62 @@
+import type { Adapters, Unsubscribe } from '@/lib/adapters/types';
+import { createI18n } from '@/lib/i18n';
+import type { EditSource, Services } from '@/lib/services';
+import { createStores } from '@/lib/stores/createStores';
+import { createAccountService } from '@/lib/sync/account';
+import { createHolidayLoader } from '@/lib/sync/holidays';
+import { followLanguage, getLanguage } from '@/lib/sync/language';
+import { persistPreferences } from '@/lib/sync/preferences';
+import { createSessionManager } from '@/lib/sync/sessionManager';
+
+/** Builds the services. Nothing is read or sent before `start` or `syncNow`. */
+export function createServices(adapters: Adapters): Services {
+  const stores = createStores();
+  const context = { adapters, stores, i18n: createI18n(getLanguage({ adapters, stores })) };
+  const sessions = createSessionManager(context);
+  let preferencesLoad: Promise<void> | undefined;
+  let deviceSubscriptions: Unsubscribe[] = [];
+
+  async function commitEdits(source: EditSource): Promise<void> {
+    await (await sessions.getSession()).commitEdits(source);
+  }
+
+  async function restoreStoredState(): Promise<void> {
+    await (preferencesLoad ??= persistPreferences(context));
+    await sessions.restoreSession();
+  }
+
+  function stop(): void {
+    deviceSubscriptions.forEach((unsubscribe) => unsubscribe());
+    deviceSubscriptions = [];
+    sessions.updateDeviceState({ isActive: false });
+  }
+
+  followLanguage(context, commitEdits);
+
+  return {
+    ...context,
+    account: createAccountService(context, sessions),
+    commitEdits,
+    loadHolidays: createHolidayLoader(context, sessions),
+    stop,
+
+    async listHolidayRegions(country) {
+      return (await sessions.getSession()).api.listHolidayRegions(country);
+    },
+
+    async syncNow() {
+      await restoreStoredState();
+      await (await sessions.findSession())?.coordinator.requestSync();
+    },
+
+    async start() {
+      stop();
+      sessions.updateDeviceState({ isActive: true });
+      deviceSubscriptions = [
+        adapters.subscribeToNetwork((isConnected) => sessions.updateDeviceState({ isConnected })),
+        adapters.subscribeToForeground((isActive) => sessions.updateDeviceState({ isActive })),
+      ];
+      await restoreStoredState();
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import { createApiClient } from '@/lib/api/client';
+import type { AccountService, ServiceContext } from '@/lib/services';
+
+import { clearHolidays } from './holidays';
+import { getLanguage } from './language';
+import type { Session } from './session';
+import type { SessionManager } from './sessionManager';
+
+export function createAccountService(
+  context: ServiceContext,
+  sessions: SessionManager,
+): AccountService {
+  const { adapters } = context;
+  const anonymousApi = createApiClient(adapters);
+
+  /** Runs `operation` on an empty queue, because a pending change belongs to one household. */
+  async function changeMembership(
+    operation: (session: Session, sync: () => Promise<void>) => Promise<void>,
+  ): Promise<void> {
+    const session = await sessions.getSession();
+    await session.coordinator.runExclusive(async (sync) => {
+      while (session.database.getState().queue.length > 0) await sync();
+      await operation(session, sync);
+    });
+  }
+
+  return {
+    requestCode: (email) => anonymousApi.requestCode(email, getLanguage(context)),
+
+    async verifyCode(email, code) {
+      const session = await sessions.startSession(await anonymousApi.verifyCode(email, code));
+      await session.coordinator.requestSync();
+    },
+
+    createHousehold: (profile) =>
+      changeMembership(async ({ api }, sync) => {
+        await api.createHousehold(profile);
+        await sync();
+      }),
+
+    joinHousehold: (inviteCode, profile) =>
+      changeMembership(async ({ api }, sync) => {
+        await api.joinHousehold(inviteCode, profile);
+        await sync();
+      }),
+
+    leaveHousehold: () =>
+      changeMembership(async ({ api, database }) => {
+        await api.leaveHousehold();
+        await database.removeHousehold();
+      }),
+
+    async renewInviteCode() {
+      const { api, coordinator } = await sessions.getSession();
+      await api.renewInviteCode();
+      await coordinator.runExclusive((sync) => sync());
+    },
+
+    async deleteAccount() {
+      const { api, coordinator } = await sessions.getSession();
+      // A concurrent sync would get a 401, which keeps the queue.
+      await coordinator.runExclusive(async () => {
+        await api.deleteAccount();
+        await sessions.endSession({ keepsQueue: false });
+      });
+      await clearHolidays(context);
+    },
+
+    async signOut() {
+      const session = await sessions.findSession();
+      if (session === null) return;
+      await sessions.endSession({ keepsQueue: true });
+      // Offline, the token stays valid on the server, but the phone no longer holds it.
+      await createApiClient(adapters, { token: session.token })
+        .revokeToken()
+        .catch(() => undefined);
+    },
+  };
+}
