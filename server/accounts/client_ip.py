@@ -7,6 +7,6 @@ def get_client_ip(request: Request) -> str:
 
     Each proxy appends its peer to X-Forwarded-For, so earlier entries are the client's own claim.
     """
-    forwarded_for = request.headers.get("X-Forwarded-For", "")
-    addresses: list[str] = [*forwarded_for.split(","), request.META.get("REMOTE_ADDR", "")]
-    return addresses[-(settings.TRUSTED_PROXY_COUNT + 1) :][0].strip()
+    forwarded_addresses = request.headers.get("X-Forwarded-For", "").replace(",", " ").split()
+    addresses: list[str] = [*forwarded_addresses, request.META.get("REMOTE_ADDR", "")]
+    return addresses[-min(settings.TRUSTED_PROXY_COUNT + 1, len(addresses))]

@@ -27,7 +27,12 @@ class EmailAddressField(serializers.EmailField):
         super().__init__(max_length=MAX_EMAIL_LENGTH)
 
     def to_internal_value(self, data: Any) -> str:
-        return super().to_internal_value(data).lower()
+        address = super().to_internal_value(data).lower()
+        # The mail library rewrites quoted, RFC 2047 and non-ASCII forms, so many such addresses
+        # would reach one mailbox, each under its own rate limit.
+        if not address.isascii() or '"' in address or "=?" in address:
+            self.fail("invalid")
+        return address
 
 
 class NotificationPrefsSerializer(serializers.Serializer[User]):

@@ -23,16 +23,12 @@ MAX_ATTEMPT_COUNT = 5
 
 
 def request_sign_in_code(*, email: str, language: str, client_ip: str) -> None:
-    """E-mail a new code that replaces the last one. A failed delivery changes nothing."""
-    subjects_by_limit = {
-        "sign_in_ip_hourly": client_ip,
-        "sign_in_address_daily": email,
-        "sign_in_address_hourly": email,
-    }
+    """E-mail a new code that replaces the last one. After a failed delivery the last one holds."""
     # One transaction, so that a request refused by one limit counts toward none.
     with transaction.atomic():
-        for limit_name, subject in subjects_by_limit.items():
-            consume_rate_limit(limit_name=limit_name, subject=subject)
+        consume_rate_limit(limit_name="sign_in_ip_hourly", subject=client_ip)
+        consume_rate_limit(limit_name="sign_in_address_daily", subject=email)
+        consume_rate_limit(limit_name="sign_in_address_hourly", subject=email)
 
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
     try:
@@ -40,8 +36,8 @@ def request_sign_in_code(*, email: str, language: str, client_ip: str) -> None:
     except OSError as error:
         # The text of an SMTP error can quote the recipient.
         logger.error("Sending a sign-in code failed with %s.", type(error).__name__)
-        for limit_name, subject in subjects_by_limit.items():
-            refund_rate_limit(limit_name=limit_name, subject=subject)
+        refund_rate_limit(limit_name="sign_in_address_daily", subject=email)
+        refund_rate_limit(limit_name="sign_in_address_hourly", subject=email)
         raise EmailUnavailableError from None
 
     SignInCode.objects.update_or_create(
@@ -65,11 +61,11 @@ def verify_sign_in_code(*, email: str, code: str) -> User:
     if not codes_with_attempts.update(attempt_count=F("attempt_count") + 1):
         raise InvalidCodeError
     matching_codes = codes.filter(code_digest=_hash_code(email=email, code=code))
-    language = matching_codes.values_list("language", flat=True).first()
+    sign_in_code = matching_codes.first()
     deleted_count, _ = matching_codes.delete()
-    if not deleted_count:
+    if sign_in_code is None or deleted_count == 0:
         raise InvalidCodeError
-    user, _ = User.objects.get_or_create(email=email, defaults={"language": language})
+    user, _ = User.objects.get_or_create(email=email, defaults={"language": sign_in_code.language})
     return user
 
 
