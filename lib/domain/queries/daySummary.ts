@@ -12,6 +12,7 @@ import { listMembersWithMissingShifts } from '../rules/assignments';
 import { listChildcareTime } from '../rules/busyTime';
 import { type Coverage, getCoverage, listCarePeriodsOn } from '../rules/coverage';
 import { type CarePeriod, listCaregiverPeriods } from '../rules/windows';
+
 import { type Conflict, listConflicts } from './conflicts';
 
 /** An interval of a care period, and who is there for it. */

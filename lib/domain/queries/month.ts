@@ -6,6 +6,7 @@ import { getAssignment, getShiftType } from '../rules/assignments';
 import { type Coverage, getCoverage } from '../rules/coverage';
 import { groupOccurrencesByDate } from '../rules/occurrences';
 import { SHARED_OWNER_ID } from '../rules/participants';
+
 import { listConflicts } from './conflicts';
 
 /** What a member is assigned on a date: a shift type, "off", or null for no assignment. */

@@ -15,6 +15,7 @@ import {
   listCarePeriods,
 } from '../rules/windows';
 import { getDayInterval, getIntervalRange, toLocalMinute } from '../zones';
+
 import { type Conflict, listConflicts } from './conflicts';
 import { assignLanes, type Lane } from './lanes';
 import { getShiftChip, type ShiftChip } from './month';

@@ -1,5 +1,6 @@
 import type { Schedule } from '../householdView';
 import { type Interval, subtractIntervals } from '../intervals';
+
 import { listOccurrences, type Occurrence } from './occurrences';
 import { requiresMember } from './participants';
 import { listShiftSegments, type ShiftSegment } from './shifts';

@@ -2,6 +2,7 @@ import type { Schedule } from '../householdView';
 import { subtractIntervals } from '../intervals';
 import type { LocalDate } from '../rows';
 import { getDayInterval } from '../zones';
+
 import { listMembersWithMissingShifts } from './assignments';
 import { type DetectedConflict, listGaps } from './detection';
 import { type CarePeriod, listCarePeriods } from './windows';

@@ -10,6 +10,7 @@ import {
 } from '../intervals';
 import type { ConflictRow, LocalDate, Member } from '../rows';
 import { getRangeInterval, toLocalDate } from '../zones';
+
 import { isOccurrenceOf, listBusyPeriods, listChildcareTime } from './busyTime';
 import { listOccurrences, type Occurrence } from './occurrences';
 import { requiresMember } from './participants';

@@ -22,6 +22,8 @@ const MAX_ZONE_DIFFERENCE_DAYS = 2;
 type Frequency = CalendarEvent['repeat']['freq'];
 type Events = Pick<Schedule, 'events' | 'household'>;
 
+export type EventTiming = Pick<CalendarEvent, 'start' | 'end' | 'allDay' | 'timeZone'>;
+
 export interface Occurrence extends Interval {
   kind: 'event';
   event: CalendarEvent;
@@ -30,46 +32,61 @@ export interface Occurrence extends Interval {
 }
 
 /** Returns the wall-clock times of the first occurrence, which an all-day event stores directly. */
-const getFirstWallClock = memoizeByIdentity((event: CalendarEvent): Interval => {
+const getFirstWallClock = memoizeByIdentity((event: EventTiming): Interval => {
   const convert = (instant: number) =>
     event.allDay ? instant : toWallClock(instant, event.timeZone);
   return { start: convert(Date.parse(event.start)), end: convert(Date.parse(event.end)) };
 });
 
 /** Returns the local start date of the first occurrence, even if that one is excluded. */
-export function getFirstDate(event: CalendarEvent): LocalDate {
+export function getFirstDate(event: EventTiming): LocalDate {
   return fromEpochDay(Math.floor(getFirstWallClock(event).start / DAY_MS));
 }
 
-/** Returns the occurrence that starts on `date`, without checking that the series has one. */
-export function getOccurrence(
-  event: CalendarEvent,
+/** Returns the times of an occurrence that starts on `date`, whether or not the series has one. */
+export function getOccurrenceInterval(
+  event: EventTiming,
   date: LocalDate,
-  householdTimeZone: string,
-): Occurrence {
+  allDayTimeZone: string,
+): Interval {
   const shift = countDaysBetween(getFirstDate(event), date) * DAY_MS;
   if (shift === 0 && !event.allDay) {
-    return {
-      kind: 'event',
-      event,
-      date,
-      start: Date.parse(event.start),
-      end: Date.parse(event.end),
-    };
+    return { start: Date.parse(event.start), end: Date.parse(event.end) };
   }
   const first = getFirstWallClock(event);
-  const timeZone = event.allDay ? householdTimeZone : event.timeZone;
-  const start = fromWallClock(first.start + shift, timeZone);
-  return { kind: 'event', event, date, start, end: fromWallClock(first.end + shift, timeZone) };
+  const timeZone = event.allDay ? allDayTimeZone : event.timeZone;
+  return {
+    start: fromWallClock(first.start + shift, timeZone),
+    end: fromWallClock(first.end + shift, timeZone),
+  };
+}
+
+/** Returns the occurrence of `event` that starts on `date`, by default its first. */
+export function getOccurrence(
+  event: CalendarEvent,
+  householdTimeZone: string,
+  date: LocalDate = getFirstDate(event),
+): Occurrence {
+  const { start, end } = getOccurrenceInterval(event, date, householdTimeZone);
+  return { kind: 'event', event, date, start, end };
 }
 
 /** Returns the date of occurrence number `index`, counted from 0. */
-function getSeriesDate(firstDate: LocalDate, frequency: Frequency, index: number): LocalDate {
+export function getSeriesDate(
+  firstDate: LocalDate,
+  frequency: Frequency,
+  index: number,
+): LocalDate {
   if (frequency === 'monthly') return addMonths(firstDate, index);
   return addDays(firstDate, frequency === 'weekly' ? index * DAYS_PER_WEEK : index);
 }
 
-function countPeriodsBetween(firstDate: LocalDate, frequency: Frequency, date: LocalDate): number {
+/** Inverts `getSeriesDate`. */
+export function getSeriesIndex(
+  firstDate: LocalDate,
+  frequency: Frequency,
+  date: LocalDate,
+): number {
   if (frequency === 'monthly') return countMonthsBetween(firstDate, date);
   const dayCount = countDaysBetween(firstDate, date);
   return frequency === 'weekly' ? Math.floor(dayCount / DAYS_PER_WEEK) : dayCount;
@@ -82,7 +99,7 @@ export function listStartDates(event: CalendarEvent, range: DateRange): LocalDat
   const until = freq === 'none' ? firstDate : event.repeat.until;
   const lastDate = until !== null && until < range.to ? until : range.to;
   const dates = [];
-  for (let index = Math.max(0, countPeriodsBetween(firstDate, freq, range.from)); ; index++) {
+  for (let index = Math.max(0, getSeriesIndex(firstDate, freq, range.from)); ; index++) {
     const date = getSeriesDate(firstDate, freq, index);
     if (date > lastDate) return dates;
     if (date >= range.from && !event.excludedDates.includes(date)) dates.push(date);
@@ -97,7 +114,7 @@ function expandEvent(
   const first = getFirstWallClock(event);
   const durationDays = Math.ceil((first.end - first.start) / DAY_MS);
   return listStartDates(event, { from: addDays(range.from, -durationDays), to: range.to })
-    .map((date) => getOccurrence(event, date, householdTimeZone))
+    .map((date) => getOccurrence(event, householdTimeZone, date))
     .filter((occurrence) => !isEmpty(occurrence));
 }
 

@@ -5,6 +5,7 @@ import { type Interval, isEmpty } from '../intervals';
 import { memoizeByIdentity } from '../memoize';
 import type { Assignment, LocalTime, Member, ShiftType } from '../rows';
 import { getIntervalRange, getPeriodInterval } from '../zones';
+
 import { getAssignment, getShiftType } from './assignments';
 
 /** A 24-hour shift with its travel and sleep can end two dates after its assignment. */
