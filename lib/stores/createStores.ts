@@ -51,13 +51,15 @@ export interface HolidayQuery {
   country: string;
   region: string | null;
   year: number;
+  /** The language of each holiday's `name`. */
+  language: Language;
 }
 
 /** The loaded holidays by `getHolidayKey`. */
 export type HolidayState = Record<string, readonly Holiday[]>;
 
-export function getHolidayKey({ country, region, year }: HolidayQuery): string {
-  return `${country}/${region ?? ''}/${year}`;
+export function getHolidayKey({ country, region, year, language }: HolidayQuery): string {
+  return `${country}/${region ?? ''}/${year}/${language}`;
 }
 
 export interface Stores {
