@@ -1,0 +1,1 @@
+"""The scheduling rules, as pure functions. The app implements the same rules in `lib/domain`."""
