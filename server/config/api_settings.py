@@ -28,6 +28,8 @@ SPECTACULAR_SETTINGS = {
         "RepeatFrequency": "schedules.models.Event.Frequency",
         "ConflictType": "conflicts.models.Conflict.Type",
         "ConflictState": "conflicts.models.Conflict.State",
+        "AcceptedStatus": "sync.change.AcceptedStatus",
+        "RejectionCode": "sync.change.RejectionCode",
     },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enums",

@@ -1,3 +1,6 @@
-from typing import Any
+from django.urls import path
 
-websocket_routes: list[Any] = []
+from sync.consumers import LiveConsumer
+
+# django-stubs types `path` for HTTP views only.
+websocket_routes = [path("live", LiveConsumer.as_asgi())]  # type: ignore[arg-type]

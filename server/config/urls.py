@@ -6,6 +6,7 @@ urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
     path("", include("households.urls")),
+    path("", include("sync.urls")),
     path("", include("public_holidays.urls")),
 ]
 

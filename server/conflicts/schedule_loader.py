@@ -1,0 +1,127 @@
+"""Reads the input of detection for a range of dates, in a fixed number of queries."""
+
+from datetime import UTC, date, timedelta
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from django.db.models import Q
+
+from conflicts.detection.local_time import DateRange, Period, resolve_date_range, to_datetime
+from conflicts.detection.schedule import Event, Schedule, Shift, Window
+from conflicts.detection.shifts import get_reaching_shift_dates, select_periods
+from households.models import Household
+from schedules import models
+from schedules.limits import MAX_EVENT_DURATION_BY_FREQUENCY
+
+# Covers a care window or a short event that sticks out of the range, in any zone.
+MARGIN_DAYS = 3
+REPEATING_FREQUENCIES = [value for value in models.Event.Frequency.values if value != "none"]
+
+
+def load_schedule(*, household: Household, dates: DateRange) -> Schedule:
+    """Load what detection needs for `dates`, and for the whole of each event that overlaps them."""
+    loaded_dates = dates.extend(MARGIN_DAYS, MARGIN_DAYS)
+    events = _load_events(household, loaded_dates)
+    if longest_days := max(((event.end - event.start).days for event in events), default=0):
+        loaded_dates = loaded_dates.extend(longest_days, longest_days)
+        events = _load_events(household, loaded_dates)
+    members = dict(household.memberships.values_list("user_id", "user__time_zone"))
+    return Schedule(
+        zone=ZoneInfo(household.time_zone),
+        zone_by_member_id={str(user_id): ZoneInfo(zone) for user_id, zone in members.items()},
+        shifts=_load_shifts(list(members), get_reaching_shift_dates(loaded_dates)),
+        events=events,
+        care_needs=_load_windows(models.CareNeed, household, loaded_dates),
+        caregiver_windows=_load_windows(models.CaregiverWindow, household, loaded_dates),
+    )
+
+
+def _load_shifts(member_ids: list[UUID], dates: DateRange) -> list[Shift]:
+    rows = models.ShiftAssignment.objects.filter(
+        user__in=member_ids, date__range=dates, deleted=False, shift_type__is_day_off=False
+    ).values_list(
+        "id",
+        "user_id",
+        "date",
+        "shift_type__travel_minutes",
+        "shift_type__sleep_minutes",
+        "shift_type__start",
+        "shift_type__end",
+        "shift_type__second_period_start",
+        "shift_type__second_period_end",
+        "start_override",
+        "end_override",
+    )
+    return [
+        Shift(str(shift_id), str(user_id), day, select_periods(*times), travel, sleep)
+        for shift_id, user_id, day, travel, sleep, *times in rows
+    ]
+
+
+def _load_events(household: Household, dates: DateRange) -> list[Event]:
+    start, end = map(to_datetime, resolve_date_range(dates, UTC))
+    earliest_until = dates.first - MAX_EVENT_DURATION_BY_FREQUENCY["monthly"] - timedelta(days=1)
+    # Each branch names the household, so that the database can use the index for both.
+    single = Q(household=household, repeat_frequency="none", end__gt=start)
+    repeating = Q(household=household, repeat_frequency__in=REPEATING_FREQUENCIES) & ~Q(
+        repeat_until__lt=earliest_until
+    )
+    rows = (
+        models.Event.objects.filter(single | repeating, start__lt=end, deleted=False)
+        .exclude(requires=models.Event.Requires.NONE)
+        .values_list(
+            "id",
+            "created_by_id",
+            "requires",
+            "start",
+            "end",
+            "time_zone",
+            "all_day",
+            "provides_childcare",
+            "repeat_frequency",
+            "repeat_until",
+            "excluded_dates",
+            named=True,
+        )
+    )
+    return [
+        Event(
+            id=str(row.id),
+            created_by=str(row.created_by_id),
+            requires=row.requires,
+            start=row.start,
+            end=row.end,
+            zone=ZoneInfo(row.time_zone),
+            all_day=row.all_day,
+            provides_childcare=row.provides_childcare,
+            frequency=row.repeat_frequency,
+            until=row.repeat_until,
+            excluded_dates=_parse_dates(row.excluded_dates),
+        )
+        for row in rows
+    ]
+
+
+def _load_windows(
+    model: type[models.CareNeed | models.CaregiverWindow], household: Household, dates: DateRange
+) -> list[Window]:
+    rows = (
+        model.objects.filter(household=household, deleted=False, active=True)
+        .exclude(end_date__lt=dates.first)
+        .values_list("id", "weekdays", "start", "end", "start_date", "end_date", "excluded_dates")
+    )
+    return [
+        Window(
+            id=str(window_id),
+            weekdays=frozenset(weekdays),
+            period=Period(start, end),
+            start_date=start_date,
+            end_date=end_date,
+            excluded_dates=_parse_dates(excluded_dates),
+        )
+        for window_id, weekdays, start, end, start_date, end_date, excluded_dates in rows
+    ]
+
+
+def _parse_dates(values: list[str]) -> frozenset[date]:
+    return frozenset(map(date.fromisoformat, values))

@@ -1,0 +1,1 @@
+"""What `/changes` does with each kind of row. `table.py` lists them."""

@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from schedules.limits import MAX_EVENTS_PER_HOUSEHOLD, MAX_REPEATING_EVENTS_PER_HOUSEHOLD
+from schedules.models import Event
+from schedules.serializers import EventSerializer
+from sync.batch import Batch, RowLimit
+from sync.change import ChangeRejectedError, RejectionCode
+from sync.entities.base import RowEntity
+
+
+class EventEntity(RowEntity[Event]):
+    name = "event"
+    model = Event
+    serializer_class = EventSerializer
+    limits = (
+        RowLimit(Event, MAX_EVENTS_PER_HOUSEHOLD, "events per household"),
+        RowLimit(
+            Event,
+            MAX_REPEATING_EVENTS_PER_HOUSEHOLD,
+            "repeating events per household",
+            exemption=("repeat_frequency", Event.Frequency.NONE),
+        ),
+    )
+
+    def get_editor_id(self, row: Event) -> UUID | None:
+        return row.owner_id
+
+    def complete_row(self, batch: Batch, row: Event, stored: Event | None) -> None:
+        row.created_by_id = stored.created_by_id if stored else batch.user.id
+        row.time_zone = row.time_zone or batch.user.time_zone
+        if row.owner_id is None:
+            return
+        if row.owner_id != batch.user.id and row.owner_id not in batch.member_ids:
+            message = f"payload.ownerId: The household has no member {row.owner_id}."
+            raise ChangeRejectedError(RejectionCode.UNKNOWN_REFERENCE, message)
+        if stored and stored.owner_id is None and stored.created_by_id != batch.user.id:
+            message = "payload.ownerId: Only its creator may change the owner of a shared event."
+            raise ChangeRejectedError(RejectionCode.FORBIDDEN, message)
+
+    def complete_deletion(self, batch: Batch, tombstone: Event) -> None:
+        tombstone.title = tombstone.note = ""
