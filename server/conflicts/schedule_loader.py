@@ -51,10 +51,22 @@ def _load_shifts(member_ids: list[UUID], dates: DateRange) -> list[Shift]:
         "shift_type__second_period_end",
         "start_override",
         "end_override",
+        named=True,
     )
     return [
-        Shift(str(shift_id), str(user_id), day, select_periods(*times), travel, sleep)
-        for shift_id, user_id, day, travel, sleep, *times in rows
+        Shift(
+            id=str(row.id),
+            member_id=str(row.user_id),
+            date=row.date,
+            periods=select_periods(
+                first=(row.shift_type__start, row.shift_type__end),
+                second=(row.shift_type__second_period_start, row.shift_type__second_period_end),
+                override=(row.start_override, row.end_override),
+            ),
+            travel_minutes=row.shift_type__travel_minutes,
+            sleep_minutes=row.shift_type__sleep_minutes,
+        )
+        for row in rows
     ]
 
 

@@ -14,26 +14,19 @@ from conflicts.detection.schedule import Shift
 MAX_DAYS_BEFORE_SHIFT = 2
 MAX_DAYS_AFTER_SHIFT = 3
 
+# The start and end of a period that a row may leave unset.
+Times = tuple[time | None, time | None]
+
 
 def get_reaching_shift_dates(dates: DateRange) -> DateRange:
     """Return the dates whose shifts can have busy time on `dates`."""
     return dates.extend(MAX_DAYS_AFTER_SHIFT, MAX_DAYS_BEFORE_SHIFT)
 
 
-def select_periods(
-    start: time,
-    end: time,
-    second_period_start: time | None,
-    second_period_end: time | None,
-    start_override: time | None,
-    end_override: time | None,
-) -> list[Period]:
+def select_periods(first: Times, second: Times, override: Times) -> list[Period]:
     """Return an assignment's override if it has one, and otherwise its shift type's periods."""
-    if start_override is not None and end_override is not None:
-        return [Period(start_override, end_override)]
-    if second_period_start is not None and second_period_end is not None:
-        return [Period(start, end), Period(second_period_start, second_period_end)]
-    return [Period(start, end)]
+    pairs = [first, second] if None in override else [override]
+    return [Period(start, end) for start, end in pairs if start is not None and end is not None]
 
 
 def list_shift_intervals(shift: Shift, zone: tzinfo) -> list[Interval]:

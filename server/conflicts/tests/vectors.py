@@ -54,15 +54,15 @@ def parse_schedule(case):
 
 
 def _parse_shift(assignment, shift_type):
-    times = [
-        shift_type.get(key) for key in ("start", "end", "secondPeriodStart", "secondPeriodEnd")
-    ]
-    times += [assignment.get("startOverride"), assignment.get("endOverride")]
     return Shift(
         id=assignment["id"],
         member_id=assignment["userId"],
         date=date.fromisoformat(assignment["date"]),
-        periods=select_periods(*(value and time.fromisoformat(value) for value in times)),
+        periods=select_periods(
+            first=_parse_times(shift_type, "start", "end"),
+            second=_parse_times(shift_type, "secondPeriodStart", "secondPeriodEnd"),
+            override=_parse_times(assignment, "startOverride", "endOverride"),
+        ),
         travel_minutes=shift_type.get("travelMinutes", 0),
         sleep_minutes=shift_type.get("sleepMinutes", 0),
     )
@@ -90,7 +90,7 @@ def _parse_windows(rows):
         Window(
             id=row["id"],
             weekdays=frozenset(row["weekdays"]),
-            period=Period(time.fromisoformat(row["start"]), time.fromisoformat(row["end"])),
+            period=Period(*_parse_times(row, "start", "end")),
             start_date=_parse_optional_date(row.get("startDate")),
             end_date=_parse_optional_date(row.get("endDate")),
             excluded_dates=_parse_excluded_dates(row),
@@ -98,6 +98,10 @@ def _parse_windows(rows):
         for row in rows
         if row.get("active", True)
     ]
+
+
+def _parse_times(row, *keys):
+    return tuple(row.get(key) and time.fromisoformat(row[key]) for key in keys)
 
 
 def _parse_optional_date(value):
