@@ -2,6 +2,9 @@ from typing import NamedTuple
 
 from core.choices import Colour
 
+DEMO_TIME_ZONE = "Europe/Madrid"
+DEMO_COUNTRY = "ES"
+
 
 class DemoMember(NamedTuple):
     email: str
