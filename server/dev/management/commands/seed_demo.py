@@ -5,8 +5,6 @@ from zoneinfo import ZoneInfo
 from django.core.management.base import BaseCommand, CommandError
 from django.db import transaction
 from django.utils import timezone
-from sync.changes import apply_changes
-from sync.membership import join_household
 
 from accounts.models import User
 from core.formats import format_instant
@@ -19,6 +17,8 @@ from dev.demo_family import (
 from dev.demo_members import ANA, DEMO_COUNTRY, DEMO_MEMBERS, DEMO_TIME_ZONE, LUIS, DemoMember
 from dev.demo_rotations import ANA_ROTATION, LUIS_ROTATION, Row, build_rotation_rows
 from households.services import create_household
+from sync.changes import apply_changes
+from sync.membership import join_household
 
 
 class Command(BaseCommand):
