@@ -15,12 +15,16 @@ import type {
 export const TIME_ZONE = 'Europe/Madrid';
 const CREATED_AT = '2027-01-01T00:00:00Z';
 
+/** Keeps apart the ids of processes that share one database. */
+const ID_PREFIX = Math.floor(Math.random() * 2 ** 32)
+  .toString(16)
+  .padStart(8, '0');
 let idCount = 0;
 
 /** Returns a UUID that no earlier call returned. */
 export function createId(): string {
   idCount += 1;
-  return `00000000-0000-4000-8000-${idCount.toString(16).padStart(12, '0')}`;
+  return `${ID_PREFIX}-0000-4000-8000-${idCount.toString(16).padStart(12, '0')}`;
 }
 
 export const HOUSEHOLD_ID = createId();

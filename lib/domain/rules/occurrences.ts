@@ -50,9 +50,6 @@ export function getOccurrenceInterval(
   allDayTimeZone: string,
 ): Interval {
   const shift = countDaysBetween(getFirstDate(event), date) * DAY_MS;
-  if (shift === 0 && !event.allDay) {
-    return { start: Date.parse(event.start), end: Date.parse(event.end) };
-  }
   const first = getFirstWallClock(event);
   const timeZone = event.allDay ? allDayTimeZone : event.timeZone;
   return {
@@ -67,7 +64,10 @@ export function getOccurrence(
   householdTimeZone: string,
   date: LocalDate = getFirstDate(event),
 ): Occurrence {
-  const { start, end } = getOccurrenceInterval(event, date, householdTimeZone);
+  const hasFixedInstants = event.repeat.freq === 'none' && !event.allDay;
+  const { start, end } = hasFixedInstants
+    ? { start: Date.parse(event.start), end: Date.parse(event.end) }
+    : getOccurrenceInterval(event, date, householdTimeZone);
   return { kind: 'event', event, date, start, end };
 }
 
