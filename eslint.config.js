@@ -41,6 +41,7 @@ module.exports = defineConfig([
   globalIgnores(['server', '**/dist', '**/.expo', '**/android', '**/ios', '**/*.generated.ts']),
   expoConfig,
   {
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       'import/order': [
         'error',
@@ -48,7 +49,6 @@ module.exports = defineConfig([
           alphabetize: { order: 'asc', caseInsensitive: true },
           groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
           'newlines-between': 'always',
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
         },
       ],
       'no-restricted-imports': [
@@ -73,7 +73,10 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_' },
+      ],
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
     },
   },

@@ -1,0 +1,20 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+interface TextRules {
+  maxLength: number;
+  /** The error for an empty value. Without it, the text is optional. */
+  requiredMessage?: string;
+}
+
+/** Trims the text and counts its length in code points, as the server does. */
+export function createTextSchema(
+  t: TFunction,
+  { maxLength, requiredMessage }: TextRules,
+): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine((text) => requiredMessage === undefined || text !== '', requiredMessage)
+    .refine((text) => [...text].length <= maxLength, t('common.tooLong', { count: maxLength }));
+}
