@@ -58,7 +58,7 @@ export interface DateTimePickerProps {
   value: string;
   minDate: LocalDate;
   maxDate: LocalDate;
-  locale: string;
+  firstWeekday: number;
   uses24HourClock: boolean;
   colourScheme: 'light' | 'dark';
   accentColour: string;

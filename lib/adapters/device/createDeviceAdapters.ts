@@ -1,0 +1,39 @@
+import './intlPolyfills';
+
+import {
+  addEventListener as addNetworkListener,
+  configure as configureNetInfo,
+} from '@react-native-community/netinfo';
+import { Share } from 'react-native';
+
+import type { Adapters } from '../types';
+
+import { createLocalPushGateway } from './localPushGateway';
+import { nativeDateTimePicker } from './nativeDateTimePicker';
+import { portableAdapters } from './portableAdapters';
+import { secureTokenStore } from './secureTokenStore';
+import { showSnackbar } from './showSnackbar';
+
+export function createDeviceAdapters(apiBaseUrl: string): Adapters {
+  // By default NetInfo polls a third party's host.
+  configureNetInfo({
+    reachabilityUrl: `${apiBaseUrl}/health`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async (response) => response.status === 200,
+  });
+
+  return {
+    ...portableAdapters,
+    apiBaseUrl,
+    tokenStore: secureTokenStore,
+    pushGateway: createLocalPushGateway(portableAdapters.generateId),
+    dateTimePicker: nativeDateTimePicker,
+    showToast: showSnackbar,
+    async shareText(message) {
+      await Share.share({ message });
+    },
+    // `isConnected` is null until the platform has answered.
+    subscribeToNetwork: (listener) =>
+      addNetworkListener(({ isConnected }) => listener(isConnected !== false)),
+  };
+}
