@@ -5,18 +5,24 @@ const ESM_PACKAGES = [
   '@hookform',
   'expo',
   '@expo',
-  'lucide-react-native',
   'standard-navigation',
   'uuid',
 ];
 
 const shared = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // The package's react-native export is an .mjs file, which the Expo preset does not transform.
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
   modulePathIgnorePatterns: ['<rootDir>/server'],
   transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
 };
 
 module.exports = {
+  // The first screen test of a file loads every route.
+  testTimeout: 60_000,
   projects: [
     {
       ...shared,
@@ -29,6 +35,7 @@ module.exports = {
       ...shared,
       displayName: 'screens',
       preset: 'jest-expo',
+      setupFiles: ['<rootDir>/dev/screen-tests/setup.js'],
       testMatch: ['**/__tests__/**/*.test.tsx'],
     },
   ],
