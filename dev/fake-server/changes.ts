@@ -1,5 +1,5 @@
 import { LIMITS } from '@/constants/limits';
-import type { ChangeResult, PendingChange } from '@/lib/api/types';
+import type { AcceptedStatus, ChangeResult, PendingChange } from '@/lib/api/types';
 import { TABLE_NAME_BY_ENTITY } from '@/lib/domain/edits';
 import type { IsoInstant, LocalDate, User } from '@/lib/domain/rows';
 import { toIsoInstant } from '@/lib/domain/zones';
@@ -9,9 +9,9 @@ import {
   advanceSyncTimestamp,
   type Database,
   findHousehold,
-  getHousehold,
   getUser,
   listRows,
+  RejectionError,
   RequestError,
   type Row,
   type StoredHousehold,
@@ -20,14 +20,13 @@ import {
 import { checkEditRight, setOwnership } from './rights';
 import { checkRow, checkTextLengths } from './validation';
 
-type Status = 'applied' | 'superseded';
 type RowChange = Exclude<PendingChange, { entity: 'profile' | 'household' }>;
 
 interface WriteContext {
   database: Database;
   household: StoredHousehold;
   user: User;
-  /** The change's `updatedAt`, clamped to the server's time. */
+  /** The change's `updatedAt`, clamped to the household's sync timestamp. */
   updatedAt: IsoInstant;
 }
 
@@ -53,7 +52,11 @@ function clearShiftType({ database, household }: WriteContext, shiftTypeId: stri
   }
 }
 
-function deleteRow(context: WriteContext, change: RowChange, storedRow: Row | undefined): Status {
+function deleteRow(
+  context: WriteContext,
+  change: RowChange,
+  storedRow: Row | undefined,
+): AcceptedStatus {
   if (!storedRow) return 'applied';
   if (isSuperseded(context, storedRow)) return 'superseded';
   const { database, household, updatedAt } = context;
@@ -68,9 +71,10 @@ function upsertRow(
   context: WriteContext,
   change: RowChange & { op: 'upsert' },
   storedRow: Row | undefined,
-): Status {
+): AcceptedStatus {
   const { database, household, user, updatedAt } = context;
-  const { entity, payload, baseExcludedDates } = change;
+  const { entity, payload } = change;
+  const baseExcludedDates = 'baseExcludedDates' in change ? change.baseExcludedDates : undefined;
   const tableName = TABLE_NAME_BY_ENTITY[entity];
   const isOlder =
     storedRow !== undefined && entity !== 'conflict' && isSuperseded(context, storedRow);
@@ -99,10 +103,11 @@ function upsertRow(
   return isOlder ? 'superseded' : 'applied';
 }
 
-function applyChange(database: Database, user: User, change: PendingChange): Status {
-  const household = getHousehold(database, user);
+function applyChange(database: Database, user: User, change: PendingChange): AcceptedStatus {
+  const household = findHousehold(database, user);
+  if (!household) throw new RejectionError('no_household', 'The user has no household.');
   const updatedAt = toIsoInstant(
-    Math.min(Date.parse(change.payload.updatedAt), database.clock.now()),
+    Math.min(Date.parse(change.payload.updatedAt), household.syncedAt),
   );
   const context = { database, household, user, updatedAt };
 
@@ -132,7 +137,7 @@ function resolveChange(database: Database, userId: string, change: PendingChange
     if (status === 'applied') database.appliedChangeIds.add(id);
     return { id, status };
   } catch (error) {
-    if (!(error instanceof RequestError)) throw error;
+    if (!(error instanceof RejectionError)) throw error;
     return { id, status: 'rejected', code: error.code, message: error.message };
   }
 }

@@ -4,7 +4,7 @@ import type { ChangeResult, Credentials } from '@/lib/api/types';
 import type { Edit } from '@/lib/domain/edits';
 import type { HouseholdView } from '@/lib/domain/householdView';
 import type { User } from '@/lib/domain/rows';
-import { toIsoInstant } from '@/lib/domain/zones';
+import { type Instant, toIsoInstant } from '@/lib/domain/zones';
 import { buildChanges } from '@/lib/sync/changes';
 import { TABLE_NAMES } from '@/lib/sync/tables';
 
@@ -30,7 +30,7 @@ export interface LiveListener {
 /** An in-memory implementation of the API, with direct access for arranging and reading state. */
 export interface FakeServer {
   handleRequest(request: FakeRequest): FakeResponse;
-  /** The server's end of an authenticated `/live` socket. */
+  /** The server's end of an authenticated `/live` socket. It reports one change at once. */
   subscribe(token: string, listener: LiveListener): Unsubscribe;
   /** Stores the household of `buildView(rows)`. A member's address is `<name>@example.com`. */
   seedHousehold(rows?: ViewRows): void;
@@ -68,7 +68,7 @@ export function createFakeServer(clock: Database['clock']): FakeServer {
 
     subscribe(token, { onChange, onClose }) {
       const household = findTokenHousehold(token);
-      let notifiedAt = household?.syncedAt;
+      let notifiedAt: Instant | undefined;
       function notify(): void {
         if (!household || household !== findTokenHousehold(token)) {
           subscriptions.delete(notify);

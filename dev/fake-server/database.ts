@@ -1,5 +1,6 @@
 /** The fake server's state, and the reads and writes that its routes share. */
 import type { Clock } from '@/lib/adapters/types';
+import type { RejectedResult } from '@/lib/api/types';
 import { createTable, type HouseholdView } from '@/lib/domain/householdView';
 import type { Household, IsoInstant, Member, User } from '@/lib/domain/rows';
 import { type Instant, toIsoInstant } from '@/lib/domain/zones';
@@ -29,7 +30,7 @@ export interface Database {
   appliedChangeIds: Set<string>;
 }
 
-/** A response with an error body, or a `rejected` result when a change raises it. */
+/** Becomes a response with an error body. */
 export class RequestError extends Error {
   readonly status: number;
   readonly code: string;
@@ -37,6 +38,16 @@ export class RequestError extends Error {
   constructor(status: number, code: string, message: string) {
     super(message);
     this.status = status;
+    this.code = code;
+  }
+}
+
+/** Becomes the `rejected` result of one change. */
+export class RejectionError extends Error {
+  readonly code: RejectedResult['code'];
+
+  constructor(code: RejectedResult['code'], message: string) {
+    super(message);
     this.code = code;
   }
 }

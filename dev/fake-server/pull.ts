@@ -11,7 +11,7 @@ export function pullRows(database: Database, user: User, cursor?: string): SyncR
   const listTable = <Name extends TableName>(name: Name) =>
     listRows(database, household, name, isSnapshot ? undefined : Date.parse(cursor));
   return {
-    cursor: household ? toIsoInstant(household.syncedAt) : null,
+    cursor: toIsoInstant(household?.syncedAt ?? 0),
     isSnapshot,
     user,
     household: household?.row ?? null,

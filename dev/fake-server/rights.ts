@@ -1,7 +1,7 @@
 import type { User } from '@/lib/domain/rows';
 import { SHARED_OWNER_ID } from '@/lib/domain/rules/participants';
 
-import { RequestError, type Row } from './database';
+import { RejectionError, type Row } from './database';
 
 /** Returns null for a row that belongs to the household. */
 export function getOwnerId(row: Row): string | null {
@@ -14,7 +14,7 @@ export function checkEditRight(user: User, storedRow: Row): void {
     storedRow.householdId !== user.householdId ||
     (getOwnerId(storedRow) ?? user.id) !== user.id
   ) {
-    throw new RequestError(403, 'forbidden', 'The row belongs to another user.');
+    throw new RejectionError('forbidden', 'The row belongs to another user.');
   }
 }
 
@@ -31,7 +31,7 @@ export function setOwnership(user: User, row: Row, storedRow: Row | undefined): 
     row.ownerId !== SHARED_OWNER_ID &&
     createdBy !== user.id
   ) {
-    throw new RequestError(403, 'forbidden', 'Only its creator may change the owner of an event.');
+    throw new RejectionError('forbidden', 'Only its creator may change the owner of an event.');
   }
   return { ...row, createdBy };
 }

@@ -3,7 +3,7 @@ import { LIMITS } from '@/constants/limits';
 import { getAssignmentId } from '@/lib/domain/ids';
 import type { User } from '@/lib/domain/rows';
 
-import { type Database, RequestError, type Row } from './database';
+import { type Database, RejectionError, type Row } from './database';
 import { getOwnerId } from './rights';
 
 const MAX_LENGTH_BY_FIELD = new Map<string, number>([
@@ -20,7 +20,7 @@ export function checkTextLengths(payload: object): void {
     const maxLength = MAX_LENGTH_BY_FIELD.get(field);
     const length = [...String(value).trim()].length;
     if (maxLength !== undefined && (length === 0 || length > maxLength)) {
-      throw new RequestError(400, 'invalid', `${field}: Must have 1 to ${maxLength} characters.`);
+      throw new RejectionError('invalid', `${field}: Must have 1 to ${maxLength} characters.`);
     }
   }
 }
@@ -33,16 +33,16 @@ function listShiftTypeIds(row: Row): (string | null)[] {
 export function checkRow(database: Database, user: User, row: Row): void {
   checkTextLengths(row);
   if ('title' in row && Date.parse(row.end) <= Date.parse(row.start)) {
-    throw new RequestError(400, 'invalid', 'end: Must be after start.');
+    throw new RejectionError('invalid', 'end: Must be after start.');
   }
   if ('userId' in row && row.id !== getAssignmentId(user.id, row.date)) {
-    throw new RequestError(400, 'invalid', 'id: Must be derived from the user id and the date.');
+    throw new RejectionError('invalid', 'id: Must be derived from the user id and the date.');
   }
   for (const id of listShiftTypeIds(row)) {
     if (id === null) continue;
     const shiftType = database.rows.get(id)?.row;
     if (!shiftType || shiftType.deleted || getOwnerId(shiftType) !== user.id) {
-      throw new RequestError(400, 'unknown_shift_type', `The user has no shift type "${id}".`);
+      throw new RejectionError('unknown_reference', `The user has no shift type "${id}".`);
     }
   }
 }

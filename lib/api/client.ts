@@ -1,4 +1,4 @@
-import { type AxiosRequestConfig, type AxiosResponse, create as createAxios } from 'axios';
+import { AxiosHeaders, type AxiosResponse, create as createAxios } from 'axios';
 import { z } from 'zod';
 
 import type { Adapters } from '@/lib/adapters/types';
@@ -6,6 +6,7 @@ import type { Holiday, Household, Language } from '@/lib/domain/rows';
 import type { HolidayQuery } from '@/lib/stores/createStores';
 
 import { ApiError } from './ApiError';
+import type { Method, Path, RouteInput, RouteOutput } from './routeTypes';
 import type {
   ChangeResult,
   Credentials,
@@ -30,7 +31,7 @@ export interface ApiClient {
   renewInviteCode(): Promise<Household>;
   leaveHousehold(): Promise<void>;
   pullRows(since?: string): Promise<SyncResponse>;
-  pushChanges(changes: readonly PendingChange[]): Promise<ChangeResult[]>;
+  pushChanges(changes: PendingChange[]): Promise<ChangeResult[]>;
   listHolidays(query: HolidayQuery): Promise<Holiday[]>;
   listHolidayRegions(country: string): Promise<HolidayRegion[]>;
 }
@@ -47,7 +48,8 @@ function toApiError({ status, data, headers }: AxiosResponse): ApiError {
   const body = z.validate(errorBodySchema, data)
     ? data
     : { code: 'unknown', message: `The response has status ${status} and no error body.` };
-  const retryAfterSeconds = Number.parseInt(String(headers['retry-after']), 10);
+  const retryAfter = headers instanceof AxiosHeaders ? headers.get('Retry-After') : null;
+  const retryAfterSeconds = Number.parseInt(String(retryAfter), 10);
   return new ApiError({
     ...body,
     status,
@@ -69,8 +71,12 @@ export function createApiClient(
     validateStatus: () => true,
   });
 
-  async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
-    const response = await http.request<Body>(config).catch((error: Error) => {
+  async function sendRequest<M extends Method, P extends Path>(
+    method: M,
+    url: P,
+    { data, params }: RouteInput<P, M> = {},
+  ): Promise<RouteOutput<P, M>> {
+    const response = await http.request({ method, url, data, params }).catch((error: Error) => {
       throw new ApiError({ status: null, code: 'network', message: error.message });
     });
     if (response.status === 401) await onUnauthorized?.();
@@ -78,23 +84,23 @@ export function createApiClient(
     return response.data;
   }
 
-  const get = <Body>(url: string, params: object) => sendRequest<Body>({ url, params });
-  const post = <Body>(url: string, data: object = {}) =>
-    sendRequest<Body>({ method: 'POST', url, data });
-
   return {
-    requestCode: (email, language) => post('/auth/request', { email, language }),
-    verifyCode: (email, code) => post('/auth/verify', { email, code }),
-    revokeToken: () => post('/auth/logout'),
-    deleteAccount: () => sendRequest({ method: 'DELETE', url: '/me' }),
-    createHousehold: (profile) => post('/households', { profile }),
-    joinHousehold: (inviteCode, profile) => post('/households/join', { inviteCode, profile }),
-    renewInviteCode: () => post('/households/invite'),
-    leaveHousehold: () => post('/households/leave'),
-    pullRows: (since) => get('/sync', { since }),
+    requestCode: (email, language) =>
+      sendRequest('post', '/auth/request', { data: { email, language } }),
+    verifyCode: (email, code) => sendRequest('post', '/auth/verify', { data: { email, code } }),
+    revokeToken: () => sendRequest('post', '/auth/logout'),
+    deleteAccount: () => sendRequest('delete', '/me'),
+    createHousehold: (profile) => sendRequest('post', '/households', { data: { profile } }),
+    joinHousehold: (inviteCode, profile) =>
+      sendRequest('post', '/households/join', { data: { inviteCode, profile } }),
+    renewInviteCode: () => sendRequest('post', '/households/invite'),
+    leaveHousehold: () => sendRequest('post', '/households/leave'),
+    pullRows: (since) => sendRequest('get', '/sync', { params: { since } }),
     pushChanges: async (changes) =>
-      (await post<{ results: ChangeResult[] }>('/changes', { changes })).results,
-    listHolidays: (query) => get('/holidays', query),
-    listHolidayRegions: (country) => get('/holidays/regions', { country }),
+      (await sendRequest('post', '/changes', { data: { changes } })).results,
+    listHolidays: ({ region, ...query }) =>
+      sendRequest('get', '/holidays', { params: { ...query, region: region ?? undefined } }),
+    listHolidayRegions: (country) =>
+      sendRequest('get', '/holidays/regions', { params: { country } }),
   };
 }

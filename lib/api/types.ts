@@ -1,55 +1,20 @@
-import type { DeletableEntity, RowByEntity, TABLE_NAME_BY_ENTITY } from '@/lib/domain/edits';
-import type { Household, IsoInstant, LocalDate, Member, User } from '@/lib/domain/rows';
+import type { RowByEntity, TableEntity } from '@/lib/domain/edits';
 
-export type OnboardingProfile = Pick<User, 'displayName' | 'colour' | 'timeZone' | 'country'>;
-export type ProfilePayload = Omit<User, 'authSubject' | 'householdId' | 'createdAt'>;
-export type HouseholdPayload = Pick<Household, 'id' | 'updatedAt' | 'timeZone'>;
+import type { components } from './schema.generated';
 
-type TableEntity = keyof typeof TABLE_NAME_BY_ENTITY;
+type Schemas = components['schemas'];
 
-interface PayloadByEntity extends Pick<RowByEntity, TableEntity> {
-  profile: ProfilePayload;
-  household: HouseholdPayload;
-}
+export type Credentials = Schemas['Session'];
+export type OnboardingProfile = Schemas['OnboardingProfileRequest'];
+export type HolidayRegion = Schemas['HolidayRegion'];
+export type SyncResponse = Schemas['Pull'];
+export type ChangeResult = Schemas['ChangeResult'];
+export type RejectedResult = Schemas['RejectedResult'];
+export type AcceptedStatus = Schemas['AcceptedStatus'];
 
-type UpsertChange = {
-  [Name in keyof PayloadByEntity]: {
-    entity: Name;
-    op: 'upsert';
-    payload: PayloadByEntity[Name];
-    baseExcludedDates?: LocalDate[];
-  };
-}[keyof PayloadByEntity];
+type WithWholeRow<Change> = Change extends { op: 'upsert'; entity: infer Name extends TableEntity }
+  ? Omit<Change, 'payload'> & { payload: RowByEntity[Name] }
+  : Change;
 
-interface DeleteChange {
-  entity: DeletableEntity;
-  op: 'delete';
-  payload: { id: string; updatedAt: IsoInstant };
-}
-
-export type PendingChange = { id: string; createdAt: IsoInstant } & (UpsertChange | DeleteChange);
-
-export interface ChangeResult {
-  id: string;
-  status: 'applied' | 'superseded' | 'rejected';
-  code?: string;
-  message?: string;
-}
-
-export type SyncResponse = {
-  cursor: IsoInstant | null;
-  isSnapshot: boolean;
-  user: User;
-  household: Household | null;
-  members: Member[];
-} & { [Name in TableEntity as (typeof TABLE_NAME_BY_ENTITY)[Name]]: RowByEntity[Name][] };
-
-export interface Credentials {
-  token: string;
-  user: User;
-}
-
-export interface HolidayRegion {
-  code: string;
-  name: string;
-}
+/** A change whose upserted row has the server's fields too, so that the view can show it as is. */
+export type PendingChange = WithWholeRow<Schemas['ChangeRequest']>;

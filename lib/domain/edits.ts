@@ -36,6 +36,8 @@ export const TABLE_NAME_BY_ENTITY = {
   conflict: 'conflicts',
 } as const;
 
+export type TableEntity = keyof typeof TABLE_NAME_BY_ENTITY;
+
 /** A row without the fields that committing an edit fills in. */
 export type Draft<Row> = Omit<Row, 'updatedAt' | 'deleted'>;
 

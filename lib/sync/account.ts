@@ -69,11 +69,10 @@ export function createAccountService(
     async signOut() {
       const session = await sessions.findSession();
       if (session === null) return;
+      const api = createApiClient(adapters, { token: session.token });
       await sessions.endSession({ keepsQueue: true });
       // Offline, the token stays valid on the server, but the phone no longer holds it.
-      await createApiClient(adapters, { token: session.token })
-        .revokeToken()
-        .catch(() => undefined);
+      await api.revokeToken().catch(() => undefined);
     },
   };
 }

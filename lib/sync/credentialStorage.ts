@@ -1,22 +1,30 @@
 /** The stored session: its token in the secure store, and its user beside the replica. */
 import type { Adapters, KeyValueStorage } from '@/lib/adapters/types';
+import { createApiClient } from '@/lib/api/client';
 import type { Credentials } from '@/lib/api/types';
 import type { User } from '@/lib/domain/rows';
-import { readRecord, removeRecords, writeRecords } from '@/lib/storage/records';
+import { decodeRecord, removeRecords, writeRecords } from '@/lib/storage/records';
 import { userSchema } from '@/lib/storage/rowSchemas';
 
 const USER_KEY = 'user';
 
-/** A token without a user is no session: iOS keeps the keychain when the app is uninstalled. */
-export async function readCredentials({
-  tokenStore,
-  storage,
-}: Adapters): Promise<Credentials | null> {
-  const [token, user] = await Promise.all([
-    tokenStore.read(),
-    readRecord(storage, USER_KEY, userSchema),
+async function refetchUser(adapters: Adapters, token: string): Promise<User> {
+  const { user } = await createApiClient(adapters, { token }).pullRows();
+  await writeUser(adapters.storage, user);
+  return user;
+}
+
+export async function readCredentials(adapters: Adapters): Promise<Credentials | null> {
+  const [token, userText] = await Promise.all([
+    adapters.tokenStore.read(),
+    adapters.storage.getItem(USER_KEY),
   ]);
-  return token !== null && user !== null ? { token, user } : null;
+  // A token without a user is no session: iOS keeps the keychain when the app is uninstalled.
+  if (token === null || userText === null) return null;
+  return {
+    token,
+    user: decodeRecord(userText, userSchema) ?? (await refetchUser(adapters, token)),
+  };
 }
 
 export async function writeUser(storage: KeyValueStorage, user: User): Promise<void> {

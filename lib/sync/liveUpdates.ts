@@ -2,51 +2,45 @@ import type { Adapters, LiveSocket, Unsubscribe } from '@/lib/adapters/types';
 
 import { getBackoffDelay } from './backoff';
 
-/** The server also accepts a socket that it is about to refuse, so opening alone is no success. */
-const STABLE_CONNECTION_MS = 10_000;
-
 /**
- * Keeps a socket to `/live` open, reconnecting with backoff. Calls `onPossibleChange` for each
- * message, and when the socket opens or is lost, because messages in between are not replayed.
+ * Keeps a socket to `/live` open, reconnecting with backoff. The server sends its first message on
+ * accepting the token, which covers the writes that happened while there was no socket.
  */
 export function subscribeToLiveUpdates(
   { apiBaseUrl, openSocket, clock }: Pick<Adapters, 'apiBaseUrl' | 'openSocket' | 'clock'>,
   token: string,
-  onPossibleChange: () => void,
+  requestSync: () => void,
 ): Unsubscribe {
   const url = `${apiBaseUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/live`;
   let isSubscribed = true;
   let failureCount = 0;
   let cancelReconnect: (() => void) | undefined;
-  let socket = connectSocket();
+  let socket: LiveSocket;
 
-  function connectSocket(): LiveSocket {
-    const newSocket = openSocket(url);
-    let openedAt: number | null = null;
-
-    function addListener(type: 'open' | 'message' | 'close', listener: () => void): void {
-      newSocket.addEventListener(type, () => {
-        if (isSubscribed) listener();
-      });
-    }
-
-    addListener('open', () => {
-      openedAt = clock.now();
-      newSocket.send(JSON.stringify({ token }));
-      onPossibleChange();
-    });
-    addListener('message', onPossibleChange);
-    addListener('close', () => {
-      const wasStable = openedAt !== null && clock.now() - openedAt >= STABLE_CONNECTION_MS;
-      failureCount = wasStable ? 1 : failureCount + 1;
-      cancelReconnect = clock.startTimer(() => {
-        socket = connectSocket();
-      }, getBackoffDelay(failureCount));
-      if (openedAt !== null) onPossibleChange();
-    });
-    return newSocket;
+  function handleMessage(): void {
+    if (!isSubscribed) return;
+    failureCount = 0;
+    requestSync();
   }
 
+  function handleClose(): void {
+    if (!isSubscribed) return;
+    failureCount += 1;
+    cancelReconnect = clock.startTimer(connectSocket, getBackoffDelay(failureCount));
+    // A sync finds the cause: an outage, a revoked token or a departure from the household.
+    if (failureCount === 1) requestSync();
+  }
+
+  function connectSocket(): void {
+    socket = openSocket(url);
+    socket.addEventListener('open', () => {
+      if (isSubscribed) socket.send(JSON.stringify({ token }));
+    });
+    socket.addEventListener('message', handleMessage);
+    socket.addEventListener('close', handleClose);
+  }
+
+  connectSocket();
   return () => {
     isSubscribed = false;
     cancelReconnect?.();

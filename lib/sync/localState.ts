@@ -1,11 +1,9 @@
-import type { PendingChange } from '@/lib/api/types';
+import type { AcceptedStatus, PendingChange } from '@/lib/api/types';
 import type { User } from '@/lib/domain/rows';
 import type { Stores, ViewUpdateCause } from '@/lib/stores/createStores';
 
 import { buildView, overlayUser, reuseIfEqual } from './overlay';
 import type { Replica } from './replica';
-
-export type AcceptedStatus = 'applied' | 'superseded';
 
 /** What the phone knows of the signed-in user. The stores are derived from it. */
 export interface LocalState {

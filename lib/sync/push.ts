@@ -1,7 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import { hasStatus } from '@/lib/api/ApiError';
 import type { ApiClient } from '@/lib/api/client';
-import type { ChangeResult } from '@/lib/api/types';
+import type { ChangeResult, RejectedResult } from '@/lib/api/types';
 
 import type { LocalDatabase } from './localDatabase';
 import { listUnsentChanges } from './localState';
@@ -10,7 +10,7 @@ import { listUnsentChanges } from './localState';
 export async function pushChanges(
   api: ApiClient,
   database: LocalDatabase,
-  onRejected: (results: ChangeResult[]) => void,
+  onRejected: (results: RejectedResult[]) => void,
 ): Promise<void> {
   let changes = listUnsentChanges(database.getState());
   let batchSize: number = LIMITS.batchSize;
@@ -27,7 +27,7 @@ export async function pushChanges(
       continue;
     }
     await database.applyResults(results);
-    onRejected(results.filter(({ status }) => status === 'rejected'));
+    onRejected(results.filter((result) => result.status === 'rejected'));
     changes = changes.slice(batch.length);
   }
 }

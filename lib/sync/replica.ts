@@ -41,7 +41,7 @@ export function mergePull(
   pulledAt: Instant,
 ): Replica | null {
   const { cursor, household, members, isSnapshot } = response;
-  if (cursor === null || household === null) return null;
+  if (household === null) return null;
 
   const rowLists: RowLists = response;
   const baseTables = replica && !isSnapshot ? replica.tables : buildTables(() => new Map());

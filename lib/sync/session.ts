@@ -48,7 +48,8 @@ export async function openSession(
   const requestSync = () => void coordinator.requestSync();
 
   function setOffline(isOffline: boolean): void {
-    if (!abortController.signal.aborted) stores.syncStatus.setState({ isOffline });
+    if (abortController.signal.aborted) return;
+    stores.syncStatus.setState({ isOffline: isOffline || !deviceState.isConnected });
   }
 
   /** The server subscribes a socket to the household that its user has when it opens. */

@@ -1,8 +1,5 @@
-import { TABLE_NAME_BY_ENTITY } from '@/lib/domain/edits';
-import type { RowByEntity } from '@/lib/domain/edits';
+import { type RowByEntity, TABLE_NAME_BY_ENTITY, type TableEntity } from '@/lib/domain/edits';
 import type { Table } from '@/lib/domain/householdView';
-
-type TableEntity = keyof typeof TABLE_NAME_BY_ENTITY;
 
 export type TableName = (typeof TABLE_NAME_BY_ENTITY)[TableEntity];
 export type RowByTable = {

@@ -1,0 +1,210 @@
+import { ANA, buildAssignment, buildEvent, LUIS } from '@/dev/factories';
+import { restartTestPhone, startTestPhone, waitUntilIdle } from '@/dev/stand-ins/testPhone';
+import { addDays, MINUTE_MS } from '@/lib/domain/dates';
+
+import {
+  advanceTime,
+  buildErrorResponse,
+  commit,
+  getSyncStatus,
+  listRequests,
+  listStoredKeys,
+  listTitles,
+  listToasts,
+  remove,
+  setConnected,
+  startOfflinePhone,
+  upsert,
+} from './helpers';
+
+const listBatchSizes = (phone) =>
+  listRequests(phone, 'POST /changes').map(({ fields }) => fields.changes.length);
+
+const buildAssignmentEdits = (count) =>
+  Array.from({ length: count }, (_, index) =>
+    upsert('assignment', buildAssignment({ date: addDays('2027-03-01', index) })),
+  );
+
+describe('a failed push', () => {
+  test.each([400, 408, 500, 503])(
+    'with status %i keeps the edit and is retried',
+    async (status) => {
+      const phone = await startTestPhone();
+      phone.adapters.network.respondOnce('POST /changes', buildErrorResponse(status));
+      await commit(phone, upsert('event', buildEvent()));
+      expect(getSyncStatus(phone)).toMatchObject({ isOffline: true, unsentChangeCount: 1 });
+
+      await advanceTime(phone, 2_000);
+
+      expect(listTitles(phone.server.getView(ANA.id))).toEqual(['Dentist']);
+      expect(getSyncStatus(phone)).toMatchObject({ isOffline: false, unsentChangeCount: 0 });
+    },
+  );
+
+  test("does not hide the partner's edits while the server answers", async () => {
+    const phone = await startTestPhone();
+    phone.adapters.foreground.set(false);
+    phone.server.commitEdits(LUIS.id, [upsert('event', buildEvent({ title: 'Gym' }))]);
+    phone.adapters.network.respondOnce('POST /changes', buildErrorResponse(500));
+
+    await commit(phone, upsert('event', buildEvent()));
+
+    expect(listTitles(phone.getView())).toEqual(['Dentist', 'Gym']);
+  });
+});
+
+describe('a failed pull', () => {
+  async function commitWithFailedPull() {
+    const phone = await startTestPhone();
+    // Without the socket, which would request another pull at once.
+    phone.adapters.foreground.set(false);
+    phone.adapters.network.respondOnce('GET /sync', buildErrorResponse(503));
+    await commit(phone, upsert('event', buildEvent()));
+    return phone;
+  }
+
+  test('keeps the applied edit visible and stored', async () => {
+    const phone = await commitWithFailedPull();
+
+    expect(listTitles(phone.getView())).toEqual(['Dentist']);
+    expect(listStoredKeys(phone, 'queue/')).toHaveLength(1);
+  });
+
+  test('is repeated without sending the applied edit again', async () => {
+    const phone = await commitWithFailedPull();
+
+    await phone.services.syncNow();
+
+    expect(listBatchSizes(phone)).toEqual([1]);
+    expect(listStoredKeys(phone, 'queue/')).toEqual([]);
+  });
+});
+
+test("after a lost response, the retry does not overwrite the partner's later edit", async () => {
+  const event = buildEvent({ ownerId: 'shared' });
+  const phone = await startTestPhone();
+  phone.adapters.foreground.set(false);
+  phone.adapters.network.dropNextResponse('POST /changes');
+  await commit(phone, upsert('event', event));
+  phone.server.commitEdits(LUIS.id, [upsert('event', { ...event, title: 'Doctor' })]);
+
+  await phone.services.syncNow();
+
+  expect(listBatchSizes(phone)).toEqual([1, 1]);
+  expect(listTitles(phone.getView())).toEqual(['Doctor']);
+  expect(listToasts(phone)).toEqual([]);
+});
+
+test('an edit during a push is sent after it', async () => {
+  const event = buildEvent();
+  const phone = await startTestPhone();
+  const push = phone.adapters.network.holdNextResponse('POST /changes');
+  await commit(phone, upsert('event', event));
+  await commit(phone, upsert('event', { ...event, title: 'Doctor' }));
+
+  push.release();
+  await waitUntilIdle();
+
+  expect(listTitles(phone.server.getView(ANA.id))).toEqual(['Doctor']);
+});
+
+test('an edit during a pull stays visible when the older row arrives', async () => {
+  const event = buildEvent();
+  const phone = await startTestPhone();
+  const pull = phone.adapters.network.holdNextResponse('GET /sync');
+  await commit(phone, upsert('event', event));
+  await commit(phone, upsert('event', { ...event, title: 'Doctor' }));
+  phone.adapters.network.setServerReachable(false);
+
+  pull.release();
+  await waitUntilIdle();
+
+  expect(listTitles(phone.getView())).toEqual(['Doctor']);
+});
+
+test('a queue of 1,200 changes is sent in batches of 500', async () => {
+  const phone = await startOfflinePhone();
+  await commit(phone, ...buildAssignmentEdits(1200));
+
+  await setConnected(phone, true);
+
+  expect(listBatchSizes(phone)).toEqual([500, 500, 200]);
+  expect(phone.server.getView(ANA.id).assignments.size).toBe(1200);
+});
+
+test('a batch that is too large is sent in halves', async () => {
+  const phone = await startTestPhone();
+  phone.adapters.network.respondOnce('POST /changes', buildErrorResponse(413));
+
+  await commit(phone, ...buildAssignmentEdits(10));
+
+  expect(listBatchSizes(phone)).toEqual([10, 5, 5]);
+});
+
+describe('a rejected change', () => {
+  test('between two valid ones is dropped alone, with its message', async () => {
+    const phone = await startTestPhone();
+
+    await commit(
+      phone,
+      ...['Dentist', '', 'Gym'].map((title) => upsert('event', buildEvent({ title }))),
+    );
+
+    expect(listTitles(phone.getView())).toEqual(['Dentist', 'Gym']);
+    expect(listToasts(phone)).toEqual([
+      "A change wasn't saved. title: Must have 1 to 80 characters.",
+    ]);
+  });
+
+  test('does not return after a restart', async () => {
+    const phone = await startTestPhone();
+    phone.adapters.foreground.set(false);
+    phone.adapters.network.respondOnce('GET /sync', buildErrorResponse(503));
+    await commit(phone, upsert('event', buildEvent({ title: '' })));
+    await setConnected(phone, false);
+
+    const restartedPhone = await restartTestPhone(phone);
+
+    expect(listTitles(restartedPhone.getView())).toEqual([]);
+  });
+
+  test('shares one toast with the others of its batch', async () => {
+    const events = [buildEvent({ ownerId: LUIS.id }), buildEvent({ ownerId: LUIS.id })];
+    const phone = await startTestPhone({ rows: { events } });
+
+    await commit(phone, ...events.map((event) => remove('event', event)));
+
+    expect(listToasts(phone)).toEqual([
+      "2 changes weren't saved. Only your partner can change that.",
+    ]);
+  });
+});
+
+test("an older offline edit gives way to the partner's, with a toast", async () => {
+  const event = buildEvent({ ownerId: 'shared' });
+  const phone = await startOfflinePhone({ rows: { events: [event] } });
+  await commit(phone, upsert('event', { ...event, title: 'Older' }));
+  await advanceTime(phone, MINUTE_MS);
+  phone.server.commitEdits(LUIS.id, [upsert('event', { ...event, title: 'Newer' })]);
+
+  await setConnected(phone, true);
+
+  expect(listTitles(phone.getView())).toEqual(['Newer']);
+  expect(listToasts(phone)).toEqual(["Partner's newer change kept"]);
+});
+
+test('an old upsert replayed after its delete does not restore the row', async () => {
+  const event = buildEvent();
+  const phone = await startOfflinePhone();
+  await commit(phone, upsert('event', event));
+  const [queueKey] = listStoredKeys(phone, 'queue/');
+  const storedUpsert = phone.adapters.storage.values.get(queueKey);
+  await setConnected(phone, true);
+  await commit(phone, remove('event', event));
+  phone.adapters.storage.values.set(queueKey, storedUpsert);
+
+  const restartedPhone = await restartTestPhone(phone);
+
+  expect(listBatchSizes(phone)).toEqual([1, 1, 1]);
+  expect(listTitles(restartedPhone.getView())).toEqual([]);
+});

@@ -1,0 +1,83 @@
+import { ANA } from '@/dev/factories';
+import { TEST_LOCALE } from '@/dev/stand-ins/createTestAdapters';
+import { restartTestPhone, startTestPhone, waitUntilIdle } from '@/dev/stand-ins/testPhone';
+
+import { listRequests, listToasts } from './helpers';
+
+const spanishDevice = { getDeviceLocale: () => ({ ...TEST_LOCALE, languageTag: 'es-MX' }) };
+
+async function setPreferences(phone, preferences) {
+  phone.services.stores.preferences.setState(preferences);
+  await waitUntilIdle();
+}
+
+describe('preferences', () => {
+  test('survive a restart', async () => {
+    const phone = await startTestPhone();
+    const preferences = { appearance: 'dark', language: 'es', calendarMode: 'week' };
+    await setPreferences(phone, preferences);
+
+    const { services } = await restartTestPhone(phone);
+
+    expect(services.stores.preferences.getState()).toEqual(preferences);
+  });
+
+  test('that are damaged fall back to the defaults', async () => {
+    const phone = await startTestPhone();
+    phone.adapters.storage.values.set('preferences', '{"version":1,"data":{"appearance":7}}');
+
+    const { services } = await restartTestPhone(phone);
+
+    expect(services.stores.preferences.getState().appearance).toBe('system');
+  });
+
+  test('that cannot be stored are reported', async () => {
+    const phone = await startTestPhone();
+    phone.adapters.storage.failWrites();
+
+    await setPreferences(phone, { appearance: 'dark' });
+
+    expect(listToasts(phone)).toEqual([expect.stringContaining("Couldn't save on this phone")]);
+  });
+});
+
+describe('the language', () => {
+  test('follows the device by default', async () => {
+    const { services } = await startTestPhone({ userId: null, adapters: spanishDevice });
+
+    expect(services.i18n.t('api.codeNotFound')).toBe('Código no encontrado');
+  });
+
+  test('follows the stored preference after a restart', async () => {
+    const phone = await startTestPhone({ userId: null });
+    await setPreferences(phone, { language: 'es' });
+
+    const { services } = await restartTestPhone(phone);
+
+    expect(services.i18n.language).toBe('es');
+  });
+
+  test('is sent with a request for a sign-in code', async () => {
+    const phone = await startTestPhone({ userId: null, adapters: spanishDevice });
+
+    await phone.services.account.requestCode('ana@example.com');
+
+    expect(listRequests(phone, 'POST /auth/request')[0].fields.language).toBe('es');
+  });
+
+  test('of the profile follows the preference', async () => {
+    const phone = await startTestPhone();
+
+    await setPreferences(phone, { language: 'es' });
+
+    expect(phone.server.findUser(ANA.id).language).toBe('es');
+  });
+
+  test('of the profile is that of the phone that started last', async () => {
+    const { server, clock } = await startTestPhone();
+
+    await startTestPhone({ server, clock, adapters: spanishDevice });
+
+    expect(server.findUser(ANA.id).language).toBe('es');
+  });
+});
