@@ -1,0 +1,14 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useHouseholdView } from '@/contexts/HouseholdViewContext';
+import type { WordingContext } from '@/lib/formatting/describeConflict';
+
+import { useFormatter } from './useFormatter';
+
+export function useWordingContext(): WordingContext {
+  const { t } = useTranslation();
+  const view = useHouseholdView();
+  const formatter = useFormatter();
+  return useMemo(() => ({ view, t, formatter }), [view, t, formatter]);
+}
