@@ -1,5 +1,5 @@
 import { DAY_MS } from './dates';
-import { compareByStart, type Interval, overlaps } from './intervals';
+import { compareByStart, type Interval } from './intervals';
 import { memoize } from './memoize';
 
 const DAYS_PER_BLOCK = 16;
@@ -32,15 +32,16 @@ export function createIntervalIndex<Item extends Interval>(
     return buckets;
   });
 
-  return (interval) => {
+  return ({ start, end }) => {
     const items: Item[] = [];
-    const firstDay = toUtcDay(interval.start);
-    const lastDay = toUtcDay(interval.end - 1);
+    const firstDay = toUtcDay(start);
+    const lastDay = toUtcDay(end - 1);
     for (let day = firstDay; day <= lastDay; day++) {
       const bucket = getBuckets(Math.floor(day / DAYS_PER_BLOCK))[day % DAYS_PER_BLOCK];
+      // An item that starts before a later day was already found in an earlier bucket.
+      const minStart = day === firstDay ? -Infinity : day * DAY_MS;
       bucket?.forEach((item) => {
-        const isInEarlierBucket = day > firstDay && item.start < day * DAY_MS;
-        if (!isInEarlierBucket && overlaps(item, interval)) items.push(item);
+        if (item.start >= minStart && item.start < end && item.end > start) items.push(item);
       });
     }
     return items;

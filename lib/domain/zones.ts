@@ -22,6 +22,9 @@ export type Instant = number;
 /** A local date and time, encoded as the instant at which a UTC clock shows them. */
 export type WallClock = number;
 
+/** No zone changes its offset twice within this long, in the supported years. */
+const SPAN_MS = 6 * DAY_MS;
+
 function readOffset(timeZone: string, instant: Instant): number {
   const offsetMinutes = tzOffset(timeZone, new Date(instant));
   if (Number.isNaN(offsetMinutes)) {
@@ -30,22 +33,33 @@ function readOffset(timeZone: string, instant: Instant): number {
   return offsetMinutes * MINUTE_MS;
 }
 
+/** Returns the first minute in `span` at which the offset is no longer `offsetBefore`. */
+function findOffsetChange(timeZone: string, span: Interval, offsetBefore: number): Instant {
+  let { start, end } = span;
+  while (end - start > MINUTE_MS) {
+    const middle = Math.floor((start + end) / 2 / MINUTE_MS) * MINUTE_MS;
+    if (readOffset(timeZone, middle) === offsetBefore) start = middle;
+    else end = middle;
+  }
+  return end;
+}
+
 /** `tzOffset` formats a date with `Intl`, which is too slow to call for every conversion. */
-const getOffsetCache = memoize((timeZone: string) => {
-  const getOffsetAtMinute = memoize((minute: number) => readOffset(timeZone, minute * MINUTE_MS));
-  const getOffsetAt = (instant: Instant) => getOffsetAtMinute(Math.floor(instant / MINUTE_MS));
-  /** Returns null when the offset changes during the UTC day. */
-  const getOffsetOfDay = memoize((epochDay: number) => {
-    const offset = getOffsetAt(epochDay * DAY_MS);
-    return offset === getOffsetAt((epochDay + 1) * DAY_MS) ? offset : null;
+const getSpanCache = memoize((timeZone: string) => {
+  const getStartOffset = memoize((index: number) => readOffset(timeZone, index * SPAN_MS));
+  return memoize((index: number) => {
+    const span = { start: index * SPAN_MS, end: (index + 1) * SPAN_MS };
+    const before = getStartOffset(index);
+    const after = getStartOffset(index + 1);
+    const changesAt = before === after ? span.end : findOffsetChange(timeZone, span, before);
+    return { before, after, changesAt };
   });
-  return { getOffsetAt, getOffsetOfDay };
 });
 
 /** Returns how many milliseconds `timeZone` is ahead of UTC at `instant`. */
 export function getOffset(timeZone: string, instant: Instant): number {
-  const cache = getOffsetCache(timeZone);
-  return cache.getOffsetOfDay(Math.floor(instant / DAY_MS)) ?? cache.getOffsetAt(instant);
+  const span = getSpanCache(timeZone)(Math.floor(instant / SPAN_MS));
+  return instant < span.changesAt ? span.before : span.after;
 }
 
 export function toWallClock(instant: Instant, timeZone: string): WallClock {

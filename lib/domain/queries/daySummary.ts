@@ -9,7 +9,7 @@ import {
 } from '../intervals';
 import type { LocalDate, Member } from '../rows';
 import { listMembersWithMissingShifts } from '../rules/assignments';
-import { listChildcareTime } from '../rules/busyTime';
+import { listBusyPeriods, preventsChildcare } from '../rules/busyTime';
 import { type Coverage, getCoverage, listCarePeriodsOn } from '../rules/coverage';
 import { type CarePeriod, listCaregiverPeriods } from '../rules/windows';
 
@@ -44,12 +44,15 @@ function chooseCovers(interval: Interval, candidates: readonly Cover[]): Cover[]
 
 /** Members whose shifts are missing only fill the time that nobody else covers. */
 function listCovers(view: HouseholdView, interval: Interval, missingMembers: Member[]): Cover[] {
-  const listCandidates = (member: Member): Cover[] =>
-    listChildcareTime(view, member.id, interval).map((time) => ({
+  function listCandidates(member: Member): Cover[] {
+    const busyPeriods = listBusyPeriods(view, member.id, interval).filter(preventsChildcare);
+    return subtractIntervals(interval, busyPeriods).map((time) => ({
       ...time,
       kind: 'member',
       member,
     }));
+  }
+
   const caregivers = listCaregiverPeriods(view, interval).map(({ start, end, row }): Cover => ({
     start,
     end,

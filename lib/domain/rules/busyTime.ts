@@ -1,5 +1,5 @@
 import type { Schedule } from '../householdView';
-import { type Interval, subtractIntervals } from '../intervals';
+import type { Interval } from '../intervals';
 
 import { listOccurrences, type Occurrence } from './occurrences';
 import { requiresMember } from './participants';
@@ -27,14 +27,4 @@ export function preventsChildcare(period: BusyPeriod): boolean {
 
 export function isOccurrenceOf(period: BusyPeriod, eventId: string): boolean {
   return period.kind === 'event' && period.event.id === eventId;
-}
-
-/** Returns the parts of `interval` in which the member can look after the children. */
-export function listChildcareTime(
-  schedule: Schedule,
-  memberId: string,
-  interval: Interval,
-): Interval[] {
-  const busyPeriods = listBusyPeriods(schedule, memberId, interval);
-  return subtractIntervals(interval, busyPeriods.filter(preventsChildcare));
 }

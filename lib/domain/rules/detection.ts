@@ -11,7 +11,7 @@ import {
 import type { ConflictRow, LocalDate, Member } from '../rows';
 import { getRangeInterval, toLocalDate } from '../zones';
 
-import { isOccurrenceOf, listBusyPeriods, listChildcareTime } from './busyTime';
+import { isOccurrenceOf, listBusyPeriods, preventsChildcare } from './busyTime';
 import { listOccurrences, type Occurrence } from './occurrences';
 import { requiresMember } from './participants';
 import { listShiftSegments } from './shifts';
@@ -38,10 +38,11 @@ export function listGaps(
   period: Interval,
   members: readonly Member[],
 ): Interval[] {
-  return members.reduce(
-    (gaps, member) =>
-      gaps.flatMap((gap) => subtractIntervals(gap, listChildcareTime(schedule, member.id, gap))),
-    subtractIntervals(period, listCaregiverPeriods(schedule, period)),
+  const busyByMember = members.map(({ id }) =>
+    listBusyPeriods(schedule, id, period).filter(preventsChildcare),
+  );
+  return intersectIntervals(period, busyByMember).flatMap((interval) =>
+    subtractIntervals(interval, listCaregiverPeriods(schedule, interval)),
   );
 }
 
