@@ -36,7 +36,6 @@ APPEND_SLASH = False
 AUTH_USER_MODEL = "accounts.User"
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 TIME_ZONE = "UTC"
-USE_I18N = False
 DATA_UPLOAD_MAX_MEMORY_SIZE = MAX_BODY_MEGABYTES * 1024 * 1024
 TRUSTED_PROXY_COUNT = 0
 
@@ -84,6 +83,19 @@ CELERY_BROKER_URL = "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BEAT_SCHEDULE = {
+    "queue-nightly-detection": {
+        "task": "conflicts.tasks.queue_nightly_detection",
+        "schedule": crontab(hour=2, minute=0),
+    },
+    # 18:00 falls on a quarter of a UTC hour in every zone.
+    "queue-evening-emails": {
+        "task": "conflicts.tasks.queue_evening_emails",
+        "schedule": crontab(minute="*/15"),
+    },
+    "purge-applied-changes": {
+        "task": "sync.tasks.purge_applied_changes",
+        "schedule": crontab(hour=3, minute=45),
+    },
     "purge-expired-sign-in-data": {
         "task": "accounts.tasks.purge_expired_sign_in_data",
         "schedule": crontab(minute=30),

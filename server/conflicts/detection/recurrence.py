@@ -13,34 +13,28 @@ from conflicts.detection.schedule import Event
 
 def list_occurrences(event: Event, bounds: Interval, household_zone: tzinfo) -> list[Interval]:
     """Return the occurrences of `event` that overlap `bounds`, unclipped."""
-    if event.frequency == "none" and not event.all_day:
-        interval = Interval(to_instant(event.start), to_instant(event.end))
-        return [interval] if interval.overlaps(bounds) else []
-
     # An all-day event stores its dates as UTC midnights and occurs in the household's zone.
     stored_zone, zone = (UTC, household_zone) if event.all_day else (event.zone, event.zone)
     local_start = event.start.astimezone(stored_zone).replace(fold=0)
     local_end = event.end.astimezone(stored_zone).replace(fold=0)
     day_count = (local_end.date() - local_start.date()).days
-    start_dates = get_local_date_range(bounds, zone).extend(day_count + 1, 0)
-    occurrences = (
-        Interval(
+
+    def resolve_occurrence(day: date) -> Interval:
+        if day == local_start.date() and not event.all_day:
+            return Interval(to_instant(event.start), to_instant(event.end))
+        return Interval(
             resolve_local_time(day, local_start.time(), zone),
             resolve_local_time(day + timedelta(day_count), local_end.time(), zone),
         )
-        for day in _list_start_dates(event, local_start.date(), start_dates)
-    )
-    return [
-        occurrence
-        for occurrence in occurrences
-        if not occurrence.is_empty() and occurrence.overlaps(bounds)
-    ]
+
+    start_dates = get_local_date_range(bounds, zone).extend(day_count + 1, 0)
+    occurrences = map(resolve_occurrence, _list_start_dates(event, local_start.date(), start_dates))
+    return [item for item in occurrences if not item.is_empty() and item.overlaps(bounds)]
 
 
 def _list_start_dates(event: Event, first_date: date, dates: DateRange) -> list[date]:
-    if event.frequency == "none":
-        return [first_date]
-    candidates = DateRange(max(dates.first, first_date), min(dates.last, event.until or date.max))
+    last_date = first_date if event.frequency == "none" else event.until or date.max
+    candidates = DateRange(max(dates.first, first_date), min(dates.last, last_date))
     return [
         day
         for day in candidates.list_dates()
