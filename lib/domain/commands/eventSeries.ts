@@ -1,5 +1,10 @@
-/** Where a series starts, and which dates it skips, after one of its occurrences is edited. */
-import { addDays, addMonths, countDaysBetween, getDayOfMonth } from '../dates';
+/**
+ * Where a series starts, and which dates it skips, after one of its occurrences is edited.
+ *
+ * A monthly series takes its day from its start, so a series of the 31st cannot start in February.
+ * It starts a month earlier instead, with that occurrence skipped.
+ */
+import { addDays, countDaysBetween, getDayOfMonth } from '../dates';
 import type { CalendarEvent, LocalDate } from '../rows';
 import {
   type EventTiming,
@@ -19,39 +24,41 @@ export function moveTiming(timing: EventTiming, date: LocalDate): EventTiming {
   return toEventTiming(getOccurrenceInterval(timing, date, 'UTC'), timing.allDay, timing.timeZone);
 }
 
-/** Returns the series' first date once `occurrence` has moved to `newDate`. */
-function getMovedFirstDate({ event, date }: Occurrence, newDate: LocalDate): LocalDate {
+/** Returns a date of the series after `occurrence` moves to `newDate`, on the series' own day. */
+function getAnchor({ event, date }: Occurrence, newDate: LocalDate) {
   const firstDate = getFirstDate(event);
   return event.repeat.freq === 'monthly' && newDate !== date
-    ? addMonths(newDate, -getSeriesIndex(firstDate, 'monthly', date))
-    : addDays(firstDate, countDaysBetween(date, newDate));
+    ? { date: newDate, index: getSeriesIndex(firstDate, 'monthly', date) }
+    : { date: addDays(firstDate, countDaysBetween(date, newDate)), index: 0 };
+}
+
+/** Returns the series from occurrence number `firstIndex`, moved so that `occurrence` has `timing`. */
+function buildSeries(occurrence: Occurrence, timing: EventTiming, firstIndex: number): Series {
+  const { event } = occurrence;
+  const { freq } = event.repeat;
+  const anchor = getAnchor(occurrence, getFirstDate(timing));
+  const getMovedDate = (index: number) => getSeriesDate(anchor.date, freq, index - anchor.index);
+  const excludedDates = event.excludedDates
+    .map((date) => getSeriesIndex(getFirstDate(event), freq, date))
+    .filter((index) => index >= firstIndex)
+    .map(getMovedDate);
+
+  const firstDate = getMovedDate(firstIndex);
+  if (freq === 'monthly' && getDayOfMonth(firstDate) < getDayOfMonth(anchor.date)) {
+    const earlierDate = getMovedDate(firstIndex - 1);
+    return { ...moveTiming(timing, earlierDate), excludedDates: [earlierDate, ...excludedDates] };
+  }
+  return { ...moveTiming(timing, firstDate), excludedDates };
 }
 
 /** Moves the whole series so that `occurrence` has `timing`. Skipped occurrences stay skipped. */
 export function moveSeries(occurrence: Occurrence, timing: EventTiming): Series {
-  const { event } = occurrence;
-  const { freq } = event.repeat;
-  const firstDate = getMovedFirstDate(occurrence, getFirstDate(timing));
-  return {
-    ...moveTiming(timing, firstDate),
-    excludedDates: event.excludedDates.map((date) =>
-      getSeriesDate(firstDate, freq, getSeriesIndex(getFirstDate(event), freq, date)),
-    ),
-  };
+  return buildSeries(occurrence, timing, 0);
 }
 
-/** Returns the series of `occurrence` and those after it, where `occurrence` has `timing`. */
+/** Like `moveSeries`, without the occurrences before `occurrence`. */
 export function splitSeries(occurrence: Occurrence, timing: EventTiming): Series {
-  const moved = moveSeries(occurrence, timing);
-  const firstDate = getFirstDate(moved);
-  const date = getFirstDate(timing);
-  const excludedDates = moved.excludedDates.filter((excludedDate) => excludedDate > date);
-  const isInShortMonth =
-    occurrence.event.repeat.freq === 'monthly' && getDayOfMonth(date) < getDayOfMonth(firstDate);
-  if (!isInShortMonth) return { ...timing, excludedDates };
-
-  // Starting on 28 February would move a series of the 31st to the 28th. It starts a month earlier
-  // instead, with that occurrence skipped.
-  const previousDate = addMonths(firstDate, getSeriesIndex(firstDate, 'monthly', date) - 1);
-  return { ...moveTiming(timing, previousDate), excludedDates: [previousDate, ...excludedDates] };
+  const { event, date } = occurrence;
+  const index = getSeriesIndex(getFirstDate(event), event.repeat.freq, date);
+  return buildSeries(occurrence, timing, index);
 }

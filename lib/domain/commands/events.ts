@@ -108,9 +108,10 @@ function getTiming(view: HouseholdView, { fields, occurrence }: EventChange): Ev
 function getSeries(view: HouseholdView, change: EventChange, scope: EditScope): Series {
   const { fields, occurrence } = change;
   const timing = getTiming(view, change);
-  if (!occurrence || scope === 'one' || fields.repeat.freq === 'none') {
-    return { ...timing, excludedDates: [] };
-  }
+  const { freq } = fields.repeat;
+  const continuesSeries =
+    scope !== 'one' && freq !== 'none' && freq === occurrence?.event.repeat.freq;
+  if (!continuesSeries) return { ...timing, excludedDates: [] };
   if (scope === 'following') return splitSeries(occurrence, timing);
   return hasChangedTimes(view, occurrence, fields)
     ? moveSeries(occurrence, timing)

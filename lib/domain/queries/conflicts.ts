@@ -28,10 +28,7 @@ const indexAcknowledgedRows = memoizeByIdentity((rows: Table<ConflictRow>) => {
   return new Map(acknowledgedRows.map((row) => [row.fingerprint, row]));
 });
 
-export function hasSameIntervals(
-  row: Pick<ConflictRow, 'intervals'>,
-  conflict: DetectedConflict,
-): boolean {
+function hasSameIntervals(row: ConflictRow, conflict: DetectedConflict): boolean {
   return (
     row.intervals.length === conflict.intervals.length &&
     row.intervals.every(({ start, end }, index) => {

@@ -141,6 +141,23 @@ describe('editing the second occurrence of a repeat', () => {
     expect(listStarts(view)).toEqual(['03-10 10:00']);
   });
 
+  test('to another frequency starts the series on the date that was open', () => {
+    const repeat = { freq: 'monthly', until: '2027-04-30' };
+
+    const view = edit(buildEvent(WEEKLY), { date, repeat });
+
+    expect(listStarts(view)).toEqual(['03-10 10:00', '04-10 10:00']);
+  });
+
+  test('to the 31st moves a series that began in February to the ends of the months', () => {
+    const times = parseEventTimes('2027-02-10 10:00', '2027-02-10 11:00');
+    const event = buildEvent({ ...times, repeat: { freq: 'monthly', until: '2027-04-30' } });
+
+    const view = edit(event, { date, startDate: '2027-03-31', endDate: '2027-03-31' });
+
+    expect(listStarts(view)).toEqual(['02-28 10:00', '03-31 10:00', '04-30 10:00']);
+  });
+
   test.each(['following', 'all'])('in February with scope %s stays on the 31st', (scope) => {
     const view = edit(buildEvent(MONTHLY_ON_31ST), { date: '2027-02-28', scope, ...AT_NOON });
 
