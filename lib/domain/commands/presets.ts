@@ -20,7 +20,7 @@ interface PresetDefinition {
   shifts: readonly PresetShift[];
 }
 
-const NIGHT_SLEEP_MINUTES = 420;
+export const NIGHT_SLEEP_MINUTES = 420;
 
 const COLOUR_BY_LETTER: Record<PresetLetter, Colour> = {
   E: 'amber',
