@@ -13,6 +13,7 @@ export function createServices(adapters: Adapters): Services {
   const stores = createStores();
   const context = { adapters, stores, i18n: createI18n(getLanguage({ adapters, stores })) };
   const sessions = createSessionManager(context);
+  const refreshLanguage = followLanguage(context, commitEdits);
   let preferencesLoad: Promise<void> | undefined;
   let deviceSubscriptions: Unsubscribe[] = [];
 
@@ -30,8 +31,6 @@ export function createServices(adapters: Adapters): Services {
     deviceSubscriptions = [];
     sessions.updateDeviceState({ isActive: false });
   }
-
-  followLanguage(context, commitEdits);
 
   return {
     ...context,
@@ -54,7 +53,11 @@ export function createServices(adapters: Adapters): Services {
       sessions.updateDeviceState({ isActive: true });
       deviceSubscriptions = [
         adapters.subscribeToNetwork((isConnected) => sessions.updateDeviceState({ isConnected })),
-        adapters.subscribeToForeground((isActive) => sessions.updateDeviceState({ isActive })),
+        adapters.subscribeToForeground((isActive) => {
+          sessions.updateDeviceState({ isActive });
+          // Android does not restart the process when the system's language changes.
+          refreshLanguage();
+        }),
       ];
       await restoreStoredState();
     },

@@ -11,7 +11,7 @@ export type { OnboardingProfile };
 /** Edits, or a function that builds them from the view as every earlier commit has left it. */
 export type EditSource = readonly Edit[] | ((view: HouseholdView) => readonly Edit[]);
 
-/** What a module that only produces effects needs from the app. */
+/** The part of the services on which the others are built. */
 export type ServiceContext = Pick<Services, 'adapters' | 'stores' | 'i18n'>;
 
 /** Operations that need a connection. `describeError` turns a rejection into a sentence. */

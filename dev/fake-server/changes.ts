@@ -2,13 +2,13 @@ import { LIMITS } from '@/constants/limits';
 import type { AcceptedStatus, ChangeResult, PendingChange } from '@/lib/api/types';
 import { TABLE_NAME_BY_ENTITY } from '@/lib/domain/edits';
 import type { IsoInstant, LocalDate, User } from '@/lib/domain/rows';
-import { toIsoInstant } from '@/lib/domain/zones';
 
 import { recomputeConflicts } from './conflicts';
 import {
   advanceSyncTimestamp,
   type Database,
   findHousehold,
+  formatInstant,
   getUser,
   listRows,
   RejectionError,
@@ -106,7 +106,7 @@ function upsertRow(
 function applyChange(database: Database, user: User, change: PendingChange): AcceptedStatus {
   const household = findHousehold(database, user);
   if (!household) throw new RejectionError('no_household', 'The user has no household.');
-  const updatedAt = toIsoInstant(
+  const updatedAt = formatInstant(
     Math.min(Date.parse(change.payload.updatedAt), household.syncedAt),
   );
   const context = { database, household, user, updatedAt };

@@ -4,7 +4,7 @@ import type { ChangeResult, Credentials } from '@/lib/api/types';
 import type { Edit } from '@/lib/domain/edits';
 import type { HouseholdView } from '@/lib/domain/householdView';
 import type { User } from '@/lib/domain/rows';
-import { type Instant, toIsoInstant } from '@/lib/domain/zones';
+import type { Instant } from '@/lib/domain/zones';
 import { buildChanges } from '@/lib/sync/changes';
 import { TABLE_NAMES } from '@/lib/sync/tables';
 
@@ -15,6 +15,7 @@ import {
   createDatabase,
   type Database,
   findHousehold,
+  formatInstant,
   getHousehold,
   getUser,
   readView,
@@ -123,7 +124,7 @@ export function createFakeServer(clock: Database['clock']): FakeServer {
       const changes = buildChanges(edits, undefined, {
         view: readView(database, userId),
         now: clock.now(),
-        cursor: toIsoInstant(getHousehold(database, user).syncedAt),
+        cursor: formatInstant(getHousehold(database, user).syncedAt),
         generateId: createId,
       });
       const results = applyChanges(database, user, changes);

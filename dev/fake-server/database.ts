@@ -3,7 +3,7 @@ import type { Clock } from '@/lib/adapters/types';
 import type { RejectedResult } from '@/lib/api/types';
 import { createTable, type HouseholdView } from '@/lib/domain/householdView';
 import type { Household, IsoInstant, Member, User } from '@/lib/domain/rows';
-import { type Instant, toIsoInstant } from '@/lib/domain/zones';
+import type { Instant } from '@/lib/domain/zones';
 import { buildTables, type RowByTable, type TableName } from '@/lib/sync/tables';
 
 export type Row = RowByTable[TableName];
@@ -64,8 +64,13 @@ export function createDatabase(clock: Database['clock']): Database {
   };
 }
 
+/** Keeps the milliseconds, which order the writes. */
+export function formatInstant(instant: Instant): IsoInstant {
+  return new Date(instant).toISOString();
+}
+
 export function getNow(database: Database): IsoInstant {
-  return toIsoInstant(database.clock.now());
+  return formatInstant(database.clock.now());
 }
 
 export function getUser(database: Database, userId: string): User {

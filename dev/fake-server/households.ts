@@ -4,13 +4,13 @@ import type { OnboardingProfile } from '@/lib/api/types';
 import { DAY_MS } from '@/lib/domain/dates';
 import type { CalendarEvent, Household, User } from '@/lib/domain/rows';
 import { requiresMember } from '@/lib/domain/rules/participants';
-import { toIsoInstant } from '@/lib/domain/zones';
 
 import { recomputeConflicts } from './conflicts';
 import {
   advanceSyncTimestamp,
   type Database,
   findHousehold,
+  formatInstant,
   getHousehold,
   getNow,
   RequestError,
@@ -30,7 +30,7 @@ function createInvite(database: Database): Pick<Household, 'inviteCode' | 'invit
   );
   return {
     inviteCode: characters.join(''),
-    inviteExpiresAt: toIsoInstant(database.clock.now() + INVITE_LIFETIME_MS),
+    inviteExpiresAt: formatInstant(database.clock.now() + INVITE_LIFETIME_MS),
   };
 }
 

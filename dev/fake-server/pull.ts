@@ -1,9 +1,8 @@
 import type { SyncResponse } from '@/lib/api/types';
 import type { User } from '@/lib/domain/rows';
-import { toIsoInstant } from '@/lib/domain/zones';
 import type { TableName } from '@/lib/sync/tables';
 
-import { type Database, findHousehold, listMembers, listRows } from './database';
+import { type Database, findHousehold, formatInstant, listMembers, listRows } from './database';
 
 export function pullRows(database: Database, user: User, cursor?: string): SyncResponse {
   const household = findHousehold(database, user);
@@ -11,7 +10,7 @@ export function pullRows(database: Database, user: User, cursor?: string): SyncR
   const listTable = <Name extends TableName>(name: Name) =>
     listRows(database, household, name, isSnapshot ? undefined : Date.parse(cursor));
   return {
-    cursor: toIsoInstant(household?.syncedAt ?? 0),
+    cursor: formatInstant(household?.syncedAt ?? 0),
     isSnapshot,
     user,
     household: household?.row ?? null,

@@ -7,17 +7,18 @@ export function getLanguage({ adapters, stores }: Omit<ServiceContext, 'i18n'>):
   return resolveLanguage(language, adapters.getDeviceLocale().languageTag);
 }
 
-/** Keeps the app's strings and the profile, which sets the language of e-mails, in one language. */
+/**
+ * Keeps the app's strings and the profile, which sets the language of e-mails, in one language.
+ * Returns the function to call when the device's language may have changed.
+ */
 export function followLanguage(
   context: ServiceContext,
   commitEdits: Services['commitEdits'],
-): void {
+): () => void {
   const { stores, i18n } = context;
 
-  function applyLanguage(): void {
+  function updateProfileLanguage(): void {
     const language = getLanguage(context);
-    if (i18n.language !== language) void i18n.changeLanguage(language);
-
     const { view } = stores.replica.getState();
     if (view === null || view.user.language === language) return;
     // `commitEdits` reports its own failure.
@@ -26,11 +27,17 @@ export function followLanguage(
     ]).catch(() => undefined);
   }
 
-  stores.preferences.subscribe(({ language }, previous) => {
-    if (language !== previous.language) applyLanguage();
-  });
+  function refreshLanguage(): void {
+    const language = getLanguage(context);
+    if (language === i18n.language) return;
+    void i18n.changeLanguage(language);
+    updateProfileLanguage();
+  }
+
+  stores.preferences.subscribe(refreshLanguage);
   // Not after every pull: two phones of one user would overwrite each other's language forever.
   stores.replica.subscribe(({ cause }) => {
-    if (cause === 'cacheLoad' || cause === 'firstPull') applyLanguage();
+    if (cause === 'cacheLoad' || cause === 'firstPull') updateProfileLanguage();
   });
+  return refreshLanguage;
 }

@@ -85,6 +85,17 @@ describe('joining', () => {
     expect(listTitles(phone.getView())).toEqual(['Dentist', 'Gym']);
   });
 
+  test("as a sole member does not reuse the earlier household's cursor", async () => {
+    const { anaPhone, phone } = await startPhones();
+    await phone.services.account.createHousehold(profile);
+    // The clock stands still, so each write moves this household's cursor ahead of Ana's.
+    for (let count = 0; count < 3; count += 1) await phone.services.account.renewInviteCode();
+
+    await phone.services.account.joinHousehold(anaPhone.getView().household.inviteCode, profile);
+
+    expect(listTitles(phone.getView())).toEqual(['Dentist']);
+  });
+
   test('succeeds on a second attempt when the first pull failed', async () => {
     const { phone } = await startPhones();
     phone.adapters.network.respondOnce('GET /sync', buildErrorResponse(503));

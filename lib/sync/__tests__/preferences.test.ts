@@ -48,6 +48,16 @@ describe('the language', () => {
     expect(services.i18n.t('api.codeNotFound')).toBe('Código no encontrado');
   });
 
+  test("follows a change of the device's language on returning to the foreground", async () => {
+    const { services, adapters } = await startTestPhone({ userId: null });
+    adapters.foreground.set(false);
+    Object.assign(adapters, spanishDevice);
+
+    adapters.foreground.set(true);
+
+    expect(services.i18n.language).toBe('es');
+  });
+
   test('follows the stored preference after a restart', async () => {
     const phone = await startTestPhone({ userId: null });
     await setPreferences(phone, { language: 'es' });
