@@ -1,13 +1,14 @@
 import { ANA, buildEvent, LUIS } from '@/dev/factories';
+import { openFakeSocket } from '@/dev/stand-ins/fakeSocket';
 import {
   launchTestPhone,
   startTestPhone,
   TEST_NOW,
   waitUntilIdle,
 } from '@/dev/stand-ins/testPhone';
-import { openFakeSocket } from '@/dev/stand-ins/fakeSocket';
 
 import { POLL_INTERVAL_MS, SLOW_RUN_THRESHOLD_MS } from '../coordinator';
+
 import {
   advanceTime,
   buildErrorResponse,
