@@ -1,6 +1,7 @@
 """Who belongs to a household. A change locks the user first and the household second."""
 
 from django.utils import timezone
+from rest_framework.exceptions import AuthenticationFailed
 
 from accounts.models import User
 from households.invites import replace_invite_code
@@ -16,8 +17,11 @@ def get_household(user: User) -> Household | None:
 
 def lock_user(*, user: User) -> User:
     """Return a fresh copy of `user`, whose membership stays fixed until the transaction ends."""
-    # no_key lets other transactions insert rows that refer to the user meanwhile.
-    return User.objects.select_for_update(no_key=True).get(id=user.id)
+    try:
+        # no_key lets other transactions insert rows that refer to the user meanwhile.
+        return User.objects.select_for_update(no_key=True).get(id=user.id)
+    except User.DoesNotExist:
+        raise AuthenticationFailed("The account was deleted during this request.") from None
 
 
 def add_member(*, household: Household, user: User) -> None:

@@ -1,0 +1,30 @@
+from datetime import timedelta
+
+import pytest
+from django.utils import timezone
+
+from households.tasks import purge_empty_households
+from schedules.models import CareNeed, ShiftAssignment
+from sync.tests.device import Device
+from sync.tests.payloads import build_care_need
+
+
+@pytest.fixture(autouse=True)
+def abandoned_household(owner, owner_client, time_machine):
+    device = Device(owner, owner_client)
+    device.save_shift()
+    device.save("careNeed", build_care_need())
+    device.leave()
+    time_machine.move_to(timezone.now() + timedelta(days=31))
+
+
+def test_purge_deletes_the_shared_rows():
+    purge_empty_households()
+
+    assert not CareNeed.objects.exists()
+
+
+def test_purge_keeps_the_rows_of_the_former_member(owner):
+    purge_empty_households()
+
+    assert ShiftAssignment.objects.get().user == owner
