@@ -1,0 +1,21 @@
+import { createI18n } from '@/lib/i18n';
+
+import { createTextSchema } from '../textSchema';
+
+const schema = createTextSchema(createI18n('en').t, { maxLength: 3, requiredMessage: 'Required' });
+
+test('surrounding spaces are dropped', () => {
+  expect(schema.parse('  LD ')).toBe('LD');
+});
+
+test('a text of spaces is missing', () => {
+  expect(schema.safeParse('  ').error.issues[0].message).toBe('Required');
+});
+
+test('the length counts code points', () => {
+  expect(schema.parse('🌙🌙🌙')).toBe('🌙🌙🌙');
+});
+
+test('an overlong text names the limit', () => {
+  expect(schema.safeParse('LONG').error.issues[0].message).toBe('Use 3 characters or fewer');
+});
