@@ -1,0 +1,8 @@
+import { z } from 'zod';
+
+import { LIMITS } from '@/constants/limits';
+
+/** A real `YYYY-MM-DD` date within the supported years. */
+export const dateSchema = z.iso
+  .date()
+  .refine((date) => LIMITS.minDate <= date && date <= LIMITS.maxDate);
