@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MemberAvatar } from '@/components/schedule/MemberAvatar';
+import { Row, Text } from '@/components/ui';
+import { COMPACT_FONT_SCALE } from '@/constants/typography';
+import { useHouseholdView } from '@/contexts/HouseholdViewContext';
+
+/** Names the members' colours, in the order of their chips. */
+export function MemberLegend(): ReactElement {
+  const { members } = useHouseholdView();
+  return (
+    <Row fills style={styles.legend}>
+      {members.map((member) => (
+        <Row key={member.id} gap="xs" style={styles.shrinkable}>
+          <MemberAvatar member={member} />
+          <Text
+            variant="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.shrinkable}
+          >
+            {member.displayName}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { justifyContent: 'flex-end' },
+  shrinkable: { flexShrink: 1 },
+});

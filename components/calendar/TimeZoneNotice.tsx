@@ -1,0 +1,21 @@
+import Globe from 'lucide-react-native/icons/globe';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui';
+import { useHouseholdView } from '@/contexts/HouseholdViewContext';
+import { useDeviceLocale } from '@/hooks/useDeviceLocale';
+import { useNow } from '@/hooks/useNow';
+import { getOffset } from '@/lib/domain/zones';
+
+/** Names the viewer's zone while the device's clock shows another time. */
+export function TimeZoneNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { timeZone } = useHouseholdView().user;
+  const deviceTimeZone = useDeviceLocale().timeZone;
+  const now = useNow();
+  if (getOffset(timeZone, now) === getOffset(deviceTimeZone, now)) return null;
+
+  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return <Notice icon={Globe} tint="slate" text={t('calendar.timeZone', { city })} />;
+}

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CoverageBadge } from '@/components/schedule/CoverageBadge';
+import { Column, Row, Text, Touchable } from '@/components/ui';
+import { RADIUS, SPACING } from '@/constants/spacing';
+import { usePalette } from '@/contexts/ThemeContext';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { DayTimeline } from '@/lib/domain/queries/timeline';
+import { describeCalendarDay } from '@/lib/formatting/describeCalendarDay';
+
+import { DATE_STACK_WIDTH, DateStack } from './DateStack';
+import { ConflictMarker, HolidayMarker } from './markers';
+import { WeekTrack } from './WeekTrack';
+
+const BORDER_WIDTH = 1;
+const BADGE_COLUMN_WIDTH = 32;
+
+/** The distances from a row's edges to its 24-hour track. */
+export const TRACK_INSETS = {
+  left: BORDER_WIDTH + DATE_STACK_WIDTH,
+  right: BORDER_WIDTH + BADGE_COLUMN_WIDTH,
+};
+
+interface WeekRowProps {
+  timeline: DayTimeline;
+  isToday: boolean;
+  holidayName: string | undefined;
+  trackWidth: number;
+  onPress: () => void;
+}
+
+function countEvents({ allDayEvents, columns }: DayTimeline): number {
+  const items = columns.flatMap(({ blocks }) => blocks.map(({ item }) => item));
+  // An event that involves both members is in both columns.
+  return allDayEvents.length + new Set(items.filter(({ kind }) => kind === 'event')).size;
+}
+
+export function WeekRow({
+  timeline,
+  isToday,
+  holidayName,
+  trackWidth,
+  onPress,
+}: WeekRowProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const formatter = useFormatter();
+  const { date, coverage, columns, allDayEvents, conflicts } = timeline;
+  const hasOtherConflict = conflicts.some(
+    ({ type, isAcknowledged }) => type !== 'uncovered' && !isAcknowledged,
+  );
+  const caption = [holidayName, ...allDayEvents.map(({ event }) => event.title)]
+    .filter(Boolean)
+    .join(' · ');
+  const eventCount = countEvents(timeline);
+  const day = { date, isToday, coverage, holidayName, eventCount, hasOtherConflict };
+  const borderColor = coverage === 'uncovered' ? palette.tints.danger.foreground : palette.outline;
+
+  return (
+    <Touchable
+      label={describeCalendarDay({ ...day, shifts: columns }, t, formatter)}
+      onPress={onPress}
+      style={[styles.row, { backgroundColor: palette.surface, borderColor }]}
+    >
+      <DateStack date={date} />
+      <Column fills>
+        {caption !== '' && (
+          <Row gap="xs" style={styles.caption}>
+            {holidayName !== undefined && <HolidayMarker size={10} />}
+            <Text variant="chip" tone="accent" numberOfLines={1} style={styles.captionText}>
+              {caption}
+            </Text>
+          </Row>
+        )}
+        <WeekTrack timeline={timeline} width={trackWidth} />
+      </Column>
+      <View style={styles.badges}>
+        <CoverageBadge coverage={coverage} />
+        {hasOtherConflict && <ConflictMarker size={11} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    paddingVertical: SPACING.xs,
+    borderWidth: BORDER_WIDTH,
+    borderRadius: RADIUS.card,
+  },
+  caption: { marginBottom: 2 },
+  captionText: { flexShrink: 1 },
+  badges: { width: BADGE_COLUMN_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 6 },
+});

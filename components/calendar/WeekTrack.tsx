@@ -1,0 +1,126 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Hatch } from '@/components/schedule/Hatch';
+import { Text } from '@/components/ui';
+import { RADIUS } from '@/constants/spacing';
+import { usePalette } from '@/contexts/ThemeContext';
+import { MINUTES_PER_DAY } from '@/lib/domain/dates';
+import type { Block, DayTimeline } from '@/lib/domain/queries/timeline';
+import type { Member } from '@/lib/domain/rows';
+import type { BusyPeriod } from '@/lib/domain/rules/busyTime';
+
+import { HourLines } from './HourAxis';
+
+const LANE_HEIGHT = 22;
+/** An upper bound on the mean width of a label's characters, in points. */
+const CHARACTER_WIDTH = 7;
+const LABEL_PADDING = 6;
+
+function getDayFraction({ startMinute, endMinute }: Block<unknown>): number {
+  return (endMinute - startMinute) / MINUTES_PER_DAY;
+}
+
+function getBlockPosition(block: Block<unknown>): ViewStyle {
+  return {
+    left: `${(block.startMinute / MINUTES_PER_DAY) * 100}%`,
+    width: `${getDayFraction(block) * 100}%`,
+  };
+}
+
+interface WeekTrackProps {
+  timeline: DayTimeline;
+  /** In points. It decides which labels fit. */
+  width: number;
+}
+
+/** One date on a horizontal 24-hour axis: care windows, a lane for each member, then the gaps. */
+export function WeekTrack({ timeline, width }: WeekTrackProps): ReactElement {
+  const { tints, controlFill } = usePalette();
+  const { careBlocks, caregiverBlocks, columns, conflictBlocks } = timeline;
+  const gapBlocks = conflictBlocks.filter(({ item }) => item.type === 'uncovered');
+
+  function renderBands(blocks: Block<unknown>[], style: ViewStyle): ReactElement[] {
+    return blocks.map((block, index) => (
+      <View key={index} style={[styles.block, getBlockPosition(block), style]} />
+    ));
+  }
+
+  return (
+    <View style={styles.track}>
+      {renderBands(careBlocks, { backgroundColor: controlFill })}
+      {renderBands(caregiverBlocks, { backgroundColor: tints.success.fill })}
+      <HourLines />
+      {columns.map(({ member, blocks }) => (
+        <View key={member.id} style={styles.lane}>
+          {blocks.map((block, index) => (
+            <BusyBar key={index} block={block} member={member} trackWidth={width} />
+          ))}
+        </View>
+      ))}
+      {renderBands(gapBlocks, { borderWidth: 1.5, borderColor: tints.danger.foreground })}
+    </View>
+  );
+}
+
+interface BusyBarProps {
+  block: Block<BusyPeriod>;
+  member: Member;
+  trackWidth: number;
+}
+
+function BusyBar({ block, member, trackWidth }: BusyBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { tints, surface } = usePalette();
+  const { item } = block;
+  const memberColour = tints[member.colour].foreground;
+  const barStyle = [styles.block, styles.bar, getBlockPosition(block)];
+
+  /** Renders the first of `labels` that fits the bar. */
+  function renderLabel(labels: string[], colour: string): ReactElement | null {
+    const labelWidth = getDayFraction(block) * trackWidth - LABEL_PADDING;
+    const label = labels.find(({ length }) => length * CHARACTER_WIDTH <= labelWidth);
+    return label === undefined ? null : (
+      <Text variant="chip" colour={colour} numberOfLines={1} allowFontScaling={false}>
+        {label}
+      </Text>
+    );
+  }
+
+  if (item.kind === 'event') {
+    return (
+      <View
+        style={[barStyle, styles.event, { backgroundColor: surface, borderColor: memberColour }]}
+      >
+        {renderLabel([item.event.title], memberColour)}
+      </View>
+    );
+  }
+
+  const { name, code, colour } = item.shiftType;
+  const { foreground, fill } = tints[colour];
+  if (item.kind === 'work') {
+    return (
+      <View style={[barStyle, styles.work, { backgroundColor: fill, borderColor: memberColour }]}>
+        {renderLabel([name, code], foreground)}
+      </View>
+    );
+  }
+
+  return (
+    <View style={barStyle}>
+      <Hatch colour={fill} />
+      {item.kind === 'sleep' && renderLabel([t('calendar.week.sleep')], foreground)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexGrow: 1, justifyContent: 'space-evenly', gap: 2 },
+  lane: { height: LANE_HEIGHT },
+  block: { position: 'absolute', top: 0, bottom: 0, borderRadius: RADIUS.chip },
+  bar: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  work: { borderLeftWidth: 3 },
+  event: { top: 2, bottom: 2, minWidth: 6, borderWidth: 1.5 },
+});

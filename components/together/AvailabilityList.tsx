@@ -1,0 +1,119 @@
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { DateStack } from '@/components/calendar/DateStack';
+import {
+  Card,
+  Column,
+  Icon,
+  SectionTitle,
+  Text,
+  Touchable,
+  useBottomOffset,
+} from '@/components/ui';
+import { GUTTER, SPACING } from '@/constants/spacing';
+import { useHouseholdView } from '@/contexts/HouseholdViewContext';
+import { useFormatter } from '@/hooks/useFormatter';
+import { countMonthsBetween, MINUTE_MS } from '@/lib/domain/dates';
+import { getDuration } from '@/lib/domain/intervals';
+import type { FreeStretch, SharedAvailability } from '@/lib/domain/queries/sharedAvailability';
+import { toLocalTime } from '@/lib/domain/zones';
+
+import { SharedDaysOff } from './SharedDaysOff';
+
+interface AvailabilityListProps extends Pick<SharedAvailability, 'daysOff' | 'stretches'> {
+  notice: ReactNode;
+}
+
+export function AvailabilityList({
+  daysOff,
+  stretches,
+  notice,
+}: AvailabilityListProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const paddingBottom = useBottomOffset() + SPACING.md;
+
+  function renderStretch({ item, index }: { item: FreeStretch; index: number }): ReactElement {
+    const previous = stretches[index - 1];
+    const startsMonth = !previous || countMonthsBetween(previous.date, item.date) > 0;
+    return (
+      <>
+        {startsMonth && (
+          <Text variant="label" style={styles.month}>
+            {formatDate(item.date, 'month')}
+          </Text>
+        )}
+        <StretchCard stretch={item} />
+      </>
+    );
+  }
+
+  return (
+    <FlatList
+      data={stretches}
+      keyExtractor={({ start }) => String(start)}
+      renderItem={renderStretch}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+      ListHeaderComponent={
+        <Column gap="md">
+          {notice}
+          <SharedDaysOff dates={daysOff} />
+          {stretches.length > 0 && (
+            <Column>
+              <SectionTitle title={t('together.stretches.title')} />
+              <Text variant="secondary">{t('together.stretches.hint')}</Text>
+            </Column>
+          )}
+        </Column>
+      }
+    />
+  );
+}
+
+function StretchCard({ stretch }: { stretch: FreeStretch }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatDate, formatDuration, formatInterval } = useFormatter();
+  const { timeZone } = useHouseholdView().user;
+  const { date, start, end } = stretch;
+  const times = formatInterval(stretch, timeZone);
+
+  function startEvent(): void {
+    const time = toLocalTime(start, timeZone);
+    const endTime = toLocalTime(end, timeZone);
+    router.push({ pathname: '/edit/event', params: { date, time, endTime, shared: '1' } });
+  }
+
+  return (
+    <Touchable
+      label={t('together.stretches.plan', { date: formatDate(date, 'spoken'), times })}
+      onPress={startEvent}
+    >
+      <Card style={styles.stretch}>
+        <DateStack date={date} />
+        <Column fills>
+          <Text variant="bodyStrong">{times}</Text>
+          <Text variant="secondary">{formatDuration(getDuration(stretch) / MINUTE_MS)}</Text>
+        </Column>
+        <Icon icon={Plus} />
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
+  month: { marginVertical: SPACING.sm },
+  stretch: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    paddingLeft: SPACING.xs,
+  },
+});

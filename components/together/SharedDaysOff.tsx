@@ -1,0 +1,107 @@
+import { useRouter } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { DateStack } from '@/components/calendar/DateStack';
+import {
+  Button,
+  Card,
+  Column,
+  IconDisc,
+  Row,
+  SectionTitle,
+  Text,
+  Touchable,
+} from '@/components/ui';
+import { GUTTER, SPACING } from '@/constants/spacing';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useToday } from '@/hooks/useNow';
+import { countDaysBetween } from '@/lib/domain/dates';
+import type { LocalDate } from '@/lib/domain/rows';
+import { capitalise } from '@/lib/formatting/createFormatter';
+
+/** The next whole day that both members have off, then the later ones. */
+export function SharedDaysOff({ dates }: { dates: LocalDate[] }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const today = useToday();
+  const { formatDate } = useFormatter();
+  const [nextDate, ...laterDates] = dates;
+
+  function startEvent(date: LocalDate): void {
+    router.push({ pathname: '/edit/event', params: { date, allDay: '1', shared: '1' } });
+  }
+
+  function renderDate({ item: date }: { item: LocalDate }): ReactElement {
+    return (
+      <Touchable
+        label={t('together.daysOff.planOn', { date: formatDate(date, 'spoken') })}
+        onPress={() => startEvent(date)}
+      >
+        <Card style={styles.tile}>
+          <DateStack date={date} />
+          <Text variant="caption" tone="accent">
+            {capitalise(formatDate(date, 'month'))}
+          </Text>
+        </Card>
+      </Touchable>
+    );
+  }
+
+  if (nextDate === undefined) {
+    return (
+      <Card>
+        <Row gap="md">
+          <IconDisc icon={Heart} tint="neutral" />
+          <Text style={styles.message}>{t('together.daysOff.none')}</Text>
+        </Row>
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      <Card>
+        <Row gap="md">
+          <Column fills>
+            <Text variant="label">{t('together.daysOff.next')}</Text>
+            <Text variant="screenTitle">{capitalise(formatDate(nextDate))}</Text>
+            <Text variant="script">
+              {t('together.daysOff.distance', { count: countDaysBetween(today, nextDate) })}
+            </Text>
+          </Column>
+          <IconDisc icon={Heart} tint="rose" size={48} />
+        </Row>
+        <Button label={t('together.daysOff.plan')} onPress={() => startEvent(nextDate)} />
+      </Card>
+      {laterDates.length > 0 && (
+        <>
+          <SectionTitle title={t('together.daysOff.later', { count: laterDates.length })} />
+          <FlatList
+            horizontal
+            data={laterDates}
+            keyExtractor={(date) => date}
+            renderItem={renderDate}
+            showsHorizontalScrollIndicator={false}
+            style={styles.tiles}
+            contentContainerStyle={styles.tilesContent}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { flex: 1 },
+  tiles: { marginHorizontal: -GUTTER },
+  tilesContent: { gap: SPACING.sm, paddingHorizontal: GUTTER },
+  tile: {
+    alignItems: 'center',
+    gap: 0,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+  },
+});

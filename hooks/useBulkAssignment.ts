@@ -1,0 +1,84 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { invertEdits } from '@/lib/domain/applyEdits';
+import { assignShift, clearAssignment } from '@/lib/domain/commands/assignments';
+import type { Edit } from '@/lib/domain/edits';
+import type { HouseholdView } from '@/lib/domain/householdView';
+import { getShiftChip, type ShiftChip } from '@/lib/domain/queries/month';
+import type { LocalDate } from '@/lib/domain/rows';
+import { playSelectionHaptic, playWarningHaptic } from '@/lib/haptics';
+
+import { useSaveEdits } from './useSaveEdits';
+
+interface UndoStep {
+  date: LocalDate;
+  edits: Edit[];
+}
+
+interface BulkAssignment {
+  /** The number of dates whose assignment differs by a step that has not been undone. */
+  changedDateCount: number;
+  /** Keeps its identity while `chip` does, so memoized cells can take it as a prop. */
+  assignDate: (date: LocalDate) => Promise<void>;
+  undoLastStep: () => Promise<void>;
+  /** Shows a toast whose Undo reverts every step, if there are any. */
+  offerFullUndo: () => void;
+}
+
+function buildEdits(view: HouseholdView, date: LocalDate, chip: ShiftChip): Edit[] {
+  if (getShiftChip(view, view.user.id, date) === chip) return [];
+  if (chip === null) return clearAssignment(view, date);
+  return assignShift(view, date, chip === 'off' ? null : chip.id);
+}
+
+/** Saves `chip` on one date at a time, and records how to undo each. A null `chip` clears. */
+export function useBulkAssignment(chip: ShiftChip): BulkAssignment {
+  const { t } = useTranslation();
+  const { adapters, commitEdits } = useServices();
+  const saveEdits = useSaveEdits();
+  // Newest first, which is the order in which the steps are undone.
+  const [steps, setSteps] = useState<UndoStep[]>([]);
+  const changedDateCount = new Set(steps.map(({ date }) => date)).size;
+
+  const assignDate = useCallback(
+    async (date: LocalDate) => {
+      playSelectionHaptic();
+      let undoEdits: Edit[] = [];
+      try {
+        await commitEdits((view) => {
+          const edits = buildEdits(view, date, chip);
+          undoEdits = invertEdits(view, edits);
+          return edits;
+        });
+      } catch {
+        // `commitEdits` has shown the failure in a toast.
+        playWarningHaptic();
+        return;
+      }
+      if (undoEdits.length > 0) setSteps((earlier) => [{ date, edits: undoEdits }, ...earlier]);
+    },
+    [chip, commitEdits],
+  );
+
+  async function undoLastStep(): Promise<void> {
+    const [lastStep] = steps;
+    if (lastStep && (await saveEdits(lastStep.edits))) {
+      setSteps((current) => current.filter((step) => step !== lastStep));
+    }
+  }
+
+  function offerFullUndo(): void {
+    if (changedDateCount === 0) return;
+    adapters.showToast({
+      text: t('calendar.assign.changed', { count: changedDateCount }),
+      action: {
+        label: t('common.undo'),
+        onPress: () => void saveEdits(steps.flatMap(({ edits }) => edits)),
+      },
+    });
+  }
+
+  return { changedDateCount, assignDate, undoLastStep, offerFullUndo };
+}
