@@ -9,14 +9,15 @@ import { useStore } from 'zustand';
 
 import { DialogProvider } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
-import { useColourScheme, usePalette } from '@/contexts/ThemeContext';
+import { useColourScheme } from '@/contexts/ThemeContext';
+import { useStackOptions } from '@/hooks/useStackOptions';
 
 export { CrashScreen as ErrorBoundary } from '@/components/feedback/CrashScreen';
 
 export default function RootLayout(): ReactElement | null {
   const session = useStore(useServices().stores.session);
   const scheme = useColourScheme();
-  const backgroundColor = usePalette().background;
+  const stackOptions = useStackOptions();
   const [areFontsLoaded, fontError] = useFonts({ Caveat_600SemiBold, DMSerifDisplay_400Regular });
   const isReady = (areFontsLoaded || fontError !== null) && session.status !== 'restoring';
 
@@ -31,7 +32,7 @@ export default function RootLayout(): ReactElement | null {
   return (
     <DialogProvider>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
+      <Stack screenOptions={stackOptions}>
         <Stack.Protected guard={hasHousehold}>
           <Stack.Screen name="(household)" />
         </Stack.Protected>

@@ -2,6 +2,7 @@ export { Badge } from './Badge';
 export { Button, IconButton } from './Button';
 export { Card, Divider, RowGroup } from './Card';
 export { Chip } from './Chip';
+export { CodeBoxes } from './CodeBoxes';
 export { ColourPicker } from './ColourPicker';
 export { DialogProvider } from './DialogProvider';
 export { Field, FieldError } from './Field';

@@ -1,5 +1,5 @@
-// Hermes lacks Intl.PluralRules, which i18next needs, and the `longOffset` time zone names that
-// @date-fns/tz reads. Each polyfill depends on the ones before it.
+// Hermes lacks Intl.PluralRules, which i18next needs, the `longOffset` time zone names that
+// @date-fns/tz reads, and Intl.DisplayNames. Each polyfill depends on the ones before it.
 import '@formatjs/intl-getcanonicallocales/polyfill.js';
 import '@formatjs/intl-locale/polyfill.js';
 import '@formatjs/intl-pluralrules/polyfill-force.js';
@@ -11,3 +11,6 @@ import '@formatjs/intl-numberformat/locale-data/es.js';
 import '@formatjs/intl-datetimeformat/polyfill-force.js';
 import '@formatjs/intl-datetimeformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
+import '@formatjs/intl-displaynames/polyfill-force.js';
+import '@formatjs/intl-displaynames/locale-data/en.js';
+import '@formatjs/intl-displaynames/locale-data/es.js';

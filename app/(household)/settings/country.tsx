@@ -1,0 +1,1 @@
+export { HolidayCountryScreen as default } from '@/components/settings/HolidayCountryScreen';

@@ -1,0 +1,1 @@
+export { HouseholdTimeZoneScreen as default } from '@/components/settings/TimeZoneScreens';

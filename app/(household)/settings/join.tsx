@@ -1,0 +1,1 @@
+export { JoinAnotherScreen as default } from '@/components/settings/JoinAnotherScreen';

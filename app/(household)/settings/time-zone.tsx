@@ -1,0 +1,1 @@
+export { MemberTimeZoneScreen as default } from '@/components/settings/TimeZoneScreens';

@@ -1,7 +1,0 @@
-import type { ReactElement } from 'react';
-
-import { Screen } from '@/components/ui';
-
-export default function OnboardingRoute(): ReactElement {
-  return <Screen />;
-}

@@ -1,0 +1,1 @@
+export { JoinStep as default } from '@/components/onboarding/JoinStep';

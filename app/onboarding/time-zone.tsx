@@ -1,0 +1,1 @@
+export { TimeZoneStep as default } from '@/components/onboarding/TimeZoneStep';

@@ -1,0 +1,8 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useStackOptions } from '@/hooks/useStackOptions';
+
+export default function SignInLayout(): ReactElement {
+  return <Stack screenOptions={useStackOptions()} />;
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { TimeZoneList } from '@/components/forms/LocationLists';
+import { Screen } from '@/components/ui';
+import type { ProfileValues } from '@/lib/forms/profileForm';
+
+import { ContinueButton } from './ContinueButton';
+import { StepHeader } from './StepHeader';
+
+export function TimeZoneStep(): ReactElement {
+  const { field } = useController<ProfileValues>({ name: 'timeZone' });
+  return (
+    <Screen
+      isScrollable={false}
+      header={<StepHeader step="timeZone" />}
+      footer={<ContinueButton fieldName="timeZone" nextStep="/onboarding/country" />}
+    >
+      <TimeZoneList value={field.value} onChange={field.onChange} />
+    </Screen>
+  );
+}
