@@ -1,3 +1,5 @@
+import isDeepEqual from 'fast-deep-equal';
+
 import { CONFLICT_HORIZON_DAYS, LIMITS } from '@/constants/limits';
 
 import { applyEdits } from '../applyEdits';
@@ -14,15 +16,18 @@ import { upsertAssignment } from './assignments';
 
 const PREVIEW_DAYS = 14;
 
-export interface PatternApplication {
+export interface PatternDefinition {
   /** A saved pattern, or a new one to save. */
   pattern: Pick<Pattern, 'id' | 'name' | 'steps' | 'createdAt'>;
+  /** Unsaved types, such as a preset's. Those that the steps use are saved too. */
+  newShiftTypes?: readonly Draft<ShiftType>[];
+}
+
+export interface PatternApplication extends PatternDefinition {
   range: DateRange;
   keepManualEdits: boolean;
   /** The index of the step that falls on `range.from`. Defaults to 0. */
   startStep?: number;
-  /** Unsaved types, such as a preset's. Those that the steps use are saved too. */
-  newShiftTypes?: readonly Draft<ShiftType>[];
 }
 
 export interface PatternPreview {
@@ -47,6 +52,12 @@ function validateApplication({ pattern: { steps }, range }: PatternApplication):
   }
 }
 
+/** Returns the step that falls on `date`, in a cycle whose step 0 falls on `cycleStart`. */
+export function getStepIndex(cycleStart: LocalDate, date: LocalDate, stepCount: number): number {
+  const remainder = countDaysBetween(cycleStart, date) % stepCount;
+  return (remainder + stepCount) % stepCount;
+}
+
 function isManualEdit(view: HouseholdView, date: LocalDate): boolean {
   return getAssignment(view, view.user.id, date)?.source === 'manual';
 }
@@ -55,37 +66,53 @@ function truncateRange({ from, to }: DateRange, lastDate: LocalDate): DateRange 
   return { from, to: to < lastDate ? to : lastDate };
 }
 
+function upsertPattern(
+  view: HouseholdView,
+  { pattern, newShiftTypes = [] }: PatternDefinition,
+  appliedDates: Pick<Pattern, 'appliedStartDate' | 'appliedEndDate'>,
+): Edit[] {
+  const { id, name, steps, createdAt } = pattern;
+  const owner = { householdId: view.household.id, ownerId: view.user.id };
+  return [
+    ...newShiftTypes
+      .filter((shiftType) => steps.includes(shiftType.id))
+      .map((row): Edit => ({ entity: 'shiftType', op: 'upsert', row })),
+    {
+      entity: 'pattern',
+      op: 'upsert',
+      row: { id, ...owner, name, steps, createdAt, ...appliedDates },
+    },
+  ];
+}
+
+/** Saves the pattern without applying it. With changed steps it no longer counts as applied. */
+export function savePattern(view: HouseholdView, definition: PatternDefinition): Edit[] {
+  const saved = view.patterns.get(definition.pattern.id);
+  const unchanged = isDeepEqual(saved?.steps, definition.pattern.steps) ? saved : undefined;
+  return upsertPattern(view, definition, {
+    appliedStartDate: unchanged?.appliedStartDate ?? null,
+    appliedEndDate: unchanged?.appliedEndDate ?? null,
+  });
+}
+
 /**
  * Saves the pattern and writes the viewer's assignments. The saved `appliedStartDate` is a date of
  * the first step, so it precedes `range.from` by `startStep` days.
  */
 export function applyPattern(view: HouseholdView, application: PatternApplication): Edit[] {
   validateApplication(application);
-  const { pattern, range, keepManualEdits, startStep = 0, newShiftTypes = [] } = application;
-  const { id, name, steps, createdAt } = pattern;
+  const { pattern, range, keepManualEdits, startStep = 0 } = application;
+  const { id, steps } = pattern;
   const appliedStartDate = addDays(range.from, -startStep);
-  const patternRow: Draft<Pattern> = {
-    id,
-    householdId: view.household.id,
-    ownerId: view.user.id,
-    name,
-    steps,
-    createdAt,
-    appliedStartDate,
-    appliedEndDate: range.to,
-  };
   const assignmentEdits = listDates(range)
     .filter((date) => !(keepManualEdits && isManualEdit(view, date)))
     .map((date) => {
-      const shiftTypeId = steps[countDaysBetween(appliedStartDate, date) % steps.length] ?? null;
+      const shiftTypeId = steps[getStepIndex(appliedStartDate, date, steps.length)] ?? null;
       return upsertAssignment(view, date, { shiftTypeId, source: 'pattern', patternId: id });
     });
 
   return [
-    ...newShiftTypes
-      .filter((shiftType) => steps.includes(shiftType.id))
-      .map((row): Edit => ({ entity: 'shiftType', op: 'upsert', row })),
-    { entity: 'pattern', op: 'upsert', row: patternRow },
+    ...upsertPattern(view, application, { appliedStartDate, appliedEndDate: range.to }),
     ...assignmentEdits,
   ];
 }
@@ -125,6 +152,6 @@ export function planExtension(pattern: AppliedPattern): PatternApplication {
     pattern,
     range: getDefaultPatternRange(from),
     keepManualEdits: true,
-    startStep: countDaysBetween(pattern.appliedStartDate, from) % pattern.steps.length,
+    startStep: getStepIndex(pattern.appliedStartDate, from, pattern.steps.length),
   };
 }

@@ -1,0 +1,154 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import isDeepEqual from 'fast-deep-equal';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { EditorScreen } from '@/components/forms/EditorScreen';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { Button } from '@/components/ui';
+import { useHouseholdView } from '@/contexts/HouseholdViewContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useEditorExit } from '@/hooks/useEditorExit';
+import { usePatternActions } from '@/hooks/usePatternActions';
+import { usePatternPreview } from '@/hooks/usePatternPreview';
+import type { PatternApplication } from '@/lib/domain/commands/patterns';
+import { listOwnShiftTypes } from '@/lib/domain/queries/shiftTypes';
+import type { LocalDate, Pattern } from '@/lib/domain/rows';
+import { toIsoInstant } from '@/lib/domain/zones';
+import {
+  changeSteps,
+  createPatternDraft,
+  isApplicable,
+  selectStartStep,
+  selectTemplate,
+} from '@/lib/forms/patternDraft';
+import {
+  createPatternSchema,
+  findRepeatedPattern,
+  getUneditedTemplate,
+  suggestPatternName,
+  toPatternApplication,
+} from '@/lib/forms/patternForm';
+import { toPatternTemplate } from '@/lib/forms/patternTemplates';
+
+import { CycleDayPicker } from './CycleDayPicker';
+import { PatternPreviewCard } from './PatternPreviewCard';
+import { PatternRangeFields } from './PatternRangeFields';
+import { SequenceEditor } from './SequenceEditor';
+import { TemplateHours } from './TemplateHours';
+import { TemplatePicker } from './TemplatePicker';
+
+interface PatternBuilderProps {
+  savedPattern?: Pattern;
+  startDate: LocalDate;
+}
+
+export function PatternBuilder({ savedPattern, startDate }: PatternBuilderProps): ReactElement {
+  const { t } = useTranslation();
+  const view = useHouseholdView();
+  const { adapters } = useServices();
+  const actions = usePatternActions();
+
+  const [initialDraft] = useState(() => {
+    const emptyDraft = createPatternDraft(startDate);
+    return savedPattern ? selectTemplate(emptyDraft, toPatternTemplate(savedPattern)) : emptyDraft;
+  });
+  const [draft, setDraft] = useState(initialDraft);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createPatternSchema(t)),
+    defaultValues: { name: savedPattern?.name ?? '' },
+  });
+  const exitEditor = useEditorExit(formState.isDirty || !isDeepEqual(draft, initialDraft));
+  const preview = usePatternPreview(draft);
+
+  const { steps, template } = draft;
+  const shiftTypes = [...listOwnShiftTypes(view), ...(template?.newShiftTypes ?? [])];
+  const stepTypes = steps.map((step) => shiftTypes.find(({ id }) => id === step) ?? null);
+  const suggestedName =
+    (savedPattern ?? findRepeatedPattern(view, draft, ''))?.name ?? suggestPatternName(t, draft);
+
+  function submitWith(action: (application: PatternApplication) => Promise<boolean>): () => void {
+    return handleSubmit(async ({ name }) => {
+      const { id, createdAt } = savedPattern ??
+        findRepeatedPattern(view, draft, name) ?? {
+          id: adapters.generateId(),
+          createdAt: toIsoInstant(adapters.clock.now()),
+        };
+      const identity = { id, createdAt, name: name || suggestedName };
+      if (await action(toPatternApplication(view, draft, identity))) exitEditor();
+    });
+  }
+
+  async function deletePattern(pattern: Pattern): Promise<void> {
+    if (await actions.remove(pattern)) exitEditor();
+  }
+
+  return (
+    <EditorScreen
+      title={savedPattern?.name ?? t('patterns.builderTitle')}
+      footer={
+        <Button
+          size="large"
+          label={preview ? t('patterns.applyTo', { count: preview.dayCount }) : t('patterns.apply')}
+          onPress={submitWith(actions.apply)}
+          isDisabled={!isApplicable(draft)}
+          isBusy={formState.isSubmitting}
+        />
+      }
+    >
+      {!savedPattern && (
+        <TemplatePicker
+          selectedId={getUneditedTemplate(draft)?.id}
+          onSelect={(selected) => setDraft(selectTemplate(draft, selected))}
+        />
+      )}
+      <SequenceEditor
+        key={template?.id}
+        stepTypes={stepTypes}
+        shiftTypes={shiftTypes}
+        onChange={(changedSteps) => setDraft(changeSteps(draft, changedSteps))}
+      >
+        {template && !savedPattern && <TemplateHours stepTypes={stepTypes} />}
+      </SequenceEditor>
+      {steps.length > 1 && (
+        <CycleDayPicker
+          stepTypes={stepTypes}
+          date={draft.range.from}
+          selectedIndex={draft.startStep}
+          onSelect={(index) => setDraft(selectStartStep(draft, index))}
+        />
+      )}
+      <PatternRangeFields draft={draft} onChange={setDraft} />
+      {preview && <PatternPreviewCard preview={preview} />}
+      {steps.length > 0 && (
+        <>
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('patterns.name')}
+            placeholder={suggestedName}
+            returnKeyType="done"
+          />
+          <Button
+            variant="secondary"
+            icon={Bookmark}
+            label={t('patterns.saveOnly')}
+            onPress={submitWith(actions.save)}
+            isDisabled={formState.isSubmitting}
+          />
+        </>
+      )}
+      {savedPattern && (
+        <Button
+          variant="danger"
+          icon={Trash2}
+          label={t('patterns.deletion.action')}
+          onPress={() => deletePattern(savedPattern)}
+        />
+      )}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,99 @@
+import Eraser from 'lucide-react-native/icons/eraser';
+import Pencil from 'lucide-react-native/icons/pencil';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ShiftChip } from '@/components/schedule/ShiftChip';
+import { Card, Icon, Notice, Row, Text } from '@/components/ui';
+import { CONFLICT_HORIZON_DAYS } from '@/constants/limits';
+import { RADIUS, SPACING } from '@/constants/spacing';
+import { useHouseholdView } from '@/contexts/HouseholdViewContext';
+import { usePalette } from '@/contexts/ThemeContext';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { PatternPreview } from '@/lib/domain/commands/patterns';
+
+import { gridStyles } from './gridStyles';
+
+function PreviewDay({
+  date,
+  chip,
+  isKeptManualEdit,
+}: PatternPreview['days'][number]): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { colour } = useHouseholdView().user;
+  const backgroundColor = usePalette().surface;
+  const shiftType = chip === 'off' ? null : chip;
+  const label = t(isKeptManualEdit ? 'patterns.preview.keptDay' : 'patterns.preview.day', {
+    date: formatDate(date),
+    name: shiftType?.name ?? t('common.off'),
+  });
+
+  return (
+    <View accessible role="img" aria-label={label} style={[gridStyles.cell, styles.day]}>
+      <Text variant="caption" isCentred numberOfLines={1} adjustsFontSizeToFit style={styles.date}>
+        {formatDate(date, 'weekdayDay')}
+      </Text>
+      <ShiftChip shiftType={shiftType} memberColour={colour} />
+      {isKeptManualEdit && (
+        <View style={[styles.keptMarker, { backgroundColor }]}>
+          <Icon icon={Pencil} size={10} strokeWidth={2.5} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** What applying would do: its first days, the manual edits it replaces and the conflicts it adds. */
+export function PatternPreviewCard({ preview }: { preview: PatternPreview }): ReactElement {
+  const { t } = useTranslation();
+  const { days, lostManualEditCount, addedConflictCount } = preview;
+  return (
+    <>
+      {lostManualEditCount > 0 && (
+        <Notice
+          icon={Eraser}
+          text={t('patterns.preview.lostEdits', { count: lostManualEditCount })}
+        />
+      )}
+      <Card>
+        <Text variant="label">{t('patterns.preview.title', { count: days.length })}</Text>
+        <View style={[gridStyles.grid, styles.days]}>
+          {days.map((day) => (
+            <PreviewDay key={day.date} {...day} />
+          ))}
+        </View>
+        {days.some((day) => day.isKeptManualEdit) && (
+          <Row gap="xs">
+            <Icon icon={Pencil} size={12} strokeWidth={2.5} />
+            <Text variant="secondary">{t('patterns.preview.kept')}</Text>
+          </Row>
+        )}
+      </Card>
+      {addedConflictCount > 0 && (
+        <Notice
+          icon={TriangleAlert}
+          text={t('patterns.preview.conflicts', {
+            count: addedConflictCount,
+            dayCount: CONFLICT_HORIZON_DAYS,
+          })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: { rowGap: SPACING.sm },
+  day: { gap: SPACING.xs },
+  date: { marginHorizontal: -SPACING.xs },
+  keptMarker: {
+    position: 'absolute',
+    right: -1,
+    bottom: -3,
+    padding: 2,
+    borderRadius: RADIUS.round,
+  },
+});

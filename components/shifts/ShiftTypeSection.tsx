@@ -1,0 +1,52 @@
+import { useRouter } from 'expo-router';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ShiftTile } from '@/components/schedule/ShiftChip';
+import { ListRow, RowGroup } from '@/components/ui';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { ShiftType } from '@/lib/domain/rows';
+import { describeShiftType } from '@/lib/formatting/describeShiftType';
+
+import { EmptySection, NewItemTitle } from './SectionParts';
+
+export function ShiftTypeSection({
+  shiftTypes,
+}: {
+  shiftTypes: readonly ShiftType[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const formatter = useFormatter();
+  return (
+    <>
+      <NewItemTitle
+        title={t('shifts.types.title')}
+        actionLabel={t('shifts.editor.newTitle')}
+        href="/edit/shift-type"
+      />
+      {shiftTypes.length === 0 ? (
+        <EmptySection
+          icon={Sunrise}
+          title={t('shifts.types.emptyTitle')}
+          message={t('shifts.types.emptyMessage')}
+        />
+      ) : (
+        <RowGroup>
+          {shiftTypes.map((shiftType) => (
+            <ListRow
+              key={shiftType.id}
+              leading={<ShiftTile shiftType={shiftType} />}
+              title={shiftType.name}
+              subtitle={describeShiftType(t, formatter, shiftType)}
+              onPress={() =>
+                router.push({ pathname: '/edit/shift-type', params: { id: shiftType.id } })
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+}

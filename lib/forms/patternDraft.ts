@@ -1,0 +1,91 @@
+/** The state of the pattern builder, and its transitions. */
+import { LIMITS } from '@/constants/limits';
+import { getDefaultPatternRange, getStepIndex } from '@/lib/domain/commands/patterns';
+import { addDays, countDaysBetween, countMonthsBetween, type DateRange } from '@/lib/domain/dates';
+import type { Draft } from '@/lib/domain/edits';
+import type { LocalDate, Pattern, ShiftType } from '@/lib/domain/rows';
+
+export type Steps = Pattern['steps'];
+/** The shift type of a step, or null for "off". */
+export type StepType = Draft<ShiftType> | null;
+
+/** A saved pattern or a preset, from which a sequence can start. */
+export interface PatternTemplate {
+  id: string;
+  name: string;
+  steps: Steps;
+  newShiftTypes: readonly Draft<ShiftType>[];
+  /** A date of step 0, when the template implies one. */
+  cycleStart: LocalDate | null;
+  /** Whether `cycleStart` holds for any start date, as for a rotation that follows the week. */
+  isCycleFixed: boolean;
+}
+
+export interface PatternDraft {
+  template: PatternTemplate | null;
+  steps: Steps;
+  /** The index of the step that falls on `range.from`. */
+  startStep: number;
+  /** Whether each date keeps its step when the start moves. Otherwise the cycle restarts there. */
+  isCycleFixed: boolean;
+  range: DateRange;
+  keepManualEdits: boolean;
+}
+
+/** Returns the date that the builder starts on when the calendar shows `shownDate`. */
+export function getInitialStartDate(shownDate: LocalDate, today: LocalDate): LocalDate {
+  return countMonthsBetween(today, shownDate) === 0 ? today : shownDate;
+}
+
+export function createPatternDraft(from: LocalDate): PatternDraft {
+  return {
+    template: null,
+    steps: [],
+    startStep: 0,
+    isCycleFixed: false,
+    range: getDefaultPatternRange(from),
+    keepManualEdits: true,
+  };
+}
+
+export function selectTemplate(draft: PatternDraft, template: PatternTemplate): PatternDraft {
+  const { steps, cycleStart, isCycleFixed } = template;
+  const { from } = draft.range;
+  const startStep = getStepIndex(cycleStart ?? from, from, steps.length);
+  return { ...draft, template, steps, startStep, isCycleFixed };
+}
+
+export function changeSteps(draft: PatternDraft, steps: Steps): PatternDraft {
+  return { ...draft, steps, startStep: draft.startStep < steps.length ? draft.startStep : 0 };
+}
+
+export function selectStartStep(draft: PatternDraft, startStep: number): PatternDraft {
+  return { ...draft, startStep, isCycleFixed: true };
+}
+
+/** The end follows the start for as long as it is the default. */
+export function moveStartDate(draft: PatternDraft, from: LocalDate): PatternDraft {
+  const { range, steps, startStep, isCycleFixed } = draft;
+  if (from === range.from) return draft;
+  const hasDefaultEnd = range.to === getDefaultPatternRange(range.from).to;
+  const cycleStart = addDays(range.from, -startStep);
+  return {
+    ...draft,
+    range: hasDefaultEnd ? getDefaultPatternRange(from) : { from, to: range.to },
+    startStep: isCycleFixed && steps.length > 0 ? getStepIndex(cycleStart, from, steps.length) : 0,
+  };
+}
+
+export function findRangeError({ from, to }: DateRange): 'endBeforeStart' | 'rangeTooLong' | null {
+  if (to < from) return 'endBeforeStart';
+  return countDaysBetween(from, to) > LIMITS.patternRangeDays ? 'rangeTooLong' : null;
+}
+
+export function isApplicable({ steps, range }: PatternDraft): boolean {
+  return steps.length > 0 && findRangeError(range) === null;
+}
+
+/** Returns the template's unsaved shift types that the sequence uses. */
+export function listNewShiftTypes({ template, steps }: PatternDraft): Draft<ShiftType>[] {
+  return template?.newShiftTypes.filter(({ id }) => steps.includes(id)) ?? [];
+}

@@ -1,0 +1,78 @@
+import isDeepEqual from 'fast-deep-equal';
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import { LIMITS } from '@/constants/limits';
+import type { PatternApplication } from '@/lib/domain/commands/patterns';
+import type { HouseholdView } from '@/lib/domain/householdView';
+import { listOwnPatterns } from '@/lib/domain/queries/patterns';
+import { listOwnShiftTypes } from '@/lib/domain/queries/shiftTypes';
+import type { Pattern } from '@/lib/domain/rows';
+
+import { listNewShiftTypes, type PatternDraft } from './patternDraft';
+import { createTextSchema } from './textSchema';
+
+export interface PatternValues {
+  /** Empty for the suggested name. */
+  name: string;
+}
+
+export type PatternIdentity = Pick<Pattern, 'id' | 'name' | 'createdAt'>;
+
+export function createPatternSchema(t: TFunction): z.ZodType<PatternValues, PatternValues> {
+  return z.object({ name: createTextSchema(t, { maxLength: LIMITS.nameLength }) });
+}
+
+/** Returns the draft's template, unless the sequence has been edited since it was selected. */
+export function getUneditedTemplate({ template, steps }: PatternDraft): PatternDraft['template'] {
+  return isDeepEqual(template?.steps, steps) ? template : null;
+}
+
+export function suggestPatternName(t: TFunction, draft: PatternDraft): string {
+  const count = draft.steps.length;
+  return getUneditedTemplate(draft)?.name ?? t('patterns.defaultName', { count });
+}
+
+/**
+ * Returns the saved pattern that the draft repeats, so that applying a sequence again saves no
+ * copy. An empty `name` matches any name.
+ */
+export function findRepeatedPattern(
+  view: HouseholdView,
+  { template, steps }: PatternDraft,
+  name: string,
+): Pattern | undefined {
+  const matches = listOwnPatterns(view).filter(
+    (pattern) => isDeepEqual(pattern.steps, steps) && (name === '' || pattern.name === name),
+  );
+  return matches.find(({ id }) => id === template?.id) ?? matches[0];
+}
+
+/** A step whose shift type has been deleted since it was added becomes "off". */
+export function toPatternApplication(
+  view: HouseholdView,
+  draft: PatternDraft,
+  { id, name, createdAt }: PatternIdentity,
+): PatternApplication {
+  const { range, startStep, keepManualEdits } = draft;
+  const newShiftTypes = listNewShiftTypes(draft);
+  const shiftTypes = [...listOwnShiftTypes(view), ...newShiftTypes];
+  const steps = draft.steps.map((step) => shiftTypes.find((type) => type.id === step)?.id ?? null);
+  const pattern = { id, name, createdAt, steps };
+  return { pattern, newShiftTypes, range, startStep, keepManualEdits };
+}
+
+export function findCountLimitError(
+  t: TFunction,
+  view: HouseholdView,
+  { pattern, newShiftTypes = [] }: PatternApplication,
+): string | undefined {
+  const otherPatterns = listOwnPatterns(view).filter(({ id }) => id !== pattern.id);
+  if (otherPatterns.length >= LIMITS.patternCount) {
+    return t('patterns.errors.limit', { count: LIMITS.patternCount });
+  }
+  if (listOwnShiftTypes(view).length + newShiftTypes.length > LIMITS.shiftTypeCount) {
+    return t('shifts.errors.limit', { count: LIMITS.shiftTypeCount });
+  }
+  return undefined;
+}
