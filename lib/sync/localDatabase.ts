@@ -68,7 +68,7 @@ export function createLocalDatabase(context: ServiceContext, user: User): LocalD
     });
   }
 
-  /** A change that stays in storage by mistake is only answered again after a restart. */
+  /** If this fails, the changes are sent after a restart, which loses nothing. */
   async function discardStoredChanges(changeIds: readonly string[]): Promise<void> {
     await queueStorage.remove(changeIds).catch(() => undefined);
   }
@@ -89,7 +89,13 @@ export function createLocalDatabase(context: ServiceContext, user: User): LocalD
       cursor: state.replica.cursor,
       generateId: adapters.generateId,
     });
-    await queueStorage.append(changes);
+    try {
+      await queueStorage.append(changes);
+    } catch (error) {
+      // On iOS, a failed write can leave some of its keys behind.
+      await discardStoredChanges(changes.map(({ id }) => id));
+      throw error;
+    }
     updateState({ queue: [...state.queue, ...changes] }, 'localEdit');
   }
 
@@ -97,10 +103,9 @@ export function createLocalDatabase(context: ServiceContext, user: User): LocalD
     getState: () => state,
 
     async load() {
-      const [replica, { changes, unreadableIds }] = await Promise.all([
-        replicaCache.read(),
-        queueStorage.read(),
-      ]);
+      // AsyncStorage merges concurrent reads, so an unreadable shard would fail the queue's too.
+      const { changes, unreadableIds } = await queueStorage.read();
+      const replica = await replicaCache.read();
       const isCurrent = replica?.household.id === user.householdId;
       updateState({ replica: isCurrent ? replica : null, queue: changes }, 'cacheLoad');
       if (unreadableIds.length === 0) return;

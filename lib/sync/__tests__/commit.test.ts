@@ -106,6 +106,21 @@ describe('a failed storage write', () => {
     ]);
   });
 
+  test('that stored part of a commit leaves none of it', async () => {
+    const phone = await startOfflinePhone();
+    const { multiSet } = phone.adapters.storage;
+    jest.spyOn(phone.adapters.storage, 'multiSet').mockImplementationOnce(async (entries) => {
+      await multiSet(entries.slice(0, 1));
+      throw new Error('database or disk is full');
+    });
+
+    await commit(phone, upsert('event', buildEvent()), upsert('event', buildEvent())).catch(
+      () => undefined,
+    );
+
+    expect(listTitles((await restartTestPhone(phone)).getView())).toEqual([]);
+  });
+
   test('does not block the next commit', async () => {
     const phone = await startOfflinePhone();
     phone.adapters.storage.failWrites();

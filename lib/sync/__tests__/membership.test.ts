@@ -96,6 +96,18 @@ describe('joining', () => {
     expect(listTitles(phone.getView())).toEqual(['Dentist']);
   });
 
+  test("as a sole member never shows the earlier household's cache again", async () => {
+    const { phone } = await startPhones();
+    await phone.services.account.createHousehold(profile);
+    phone.adapters.storage.failWrites('replica/');
+    await phone.services.account.joinHousehold(household.inviteCode, profile);
+    await setConnected(phone, false);
+
+    const { services } = await restartTestPhone(phone);
+
+    expect(services.stores.replica.getState().view).toBeNull();
+  });
+
   test('succeeds on a second attempt when the first pull failed', async () => {
     const { phone } = await startPhones();
     phone.adapters.network.respondOnce('GET /sync', buildErrorResponse(503));

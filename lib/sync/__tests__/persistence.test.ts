@@ -175,6 +175,22 @@ test.each([
   expect(listTitles(restartedPhone.getView())).toEqual(['Dentist', 'Unsent']);
 });
 
+test('a cache that the storage cannot read is fetched again', async () => {
+  const phone = await startTestPhone({ rows });
+  const { multiGet } = phone.adapters.storage;
+  jest
+    .spyOn(phone.adapters.storage, 'multiGet')
+    .mockImplementation((keys) =>
+      keys.includes(SHARD_KEY)
+        ? Promise.reject(new Error('Row too big to fit into CursorWindow'))
+        : multiGet(keys),
+    );
+
+  const restartedPhone = await restartTestPhone(phone);
+
+  expect(listTitles(restartedPhone.getView())).toEqual(['Dentist']);
+});
+
 test('a damaged change is reported, and the rest of the queue is kept', async () => {
   const phone = await startOfflinePhone();
   await commit(

@@ -89,6 +89,23 @@ describe('signing out', () => {
     expect(listStoredKeys(phone, '')).toEqual([]);
   });
 
+  test("during a commit's storage write stays signed out", async () => {
+    const phone = await startOfflinePhone();
+    let finishWrite;
+    jest
+      .spyOn(phone.adapters.storage, 'multiSet')
+      .mockReturnValueOnce(new Promise((resolve) => (finishWrite = resolve)));
+    phone.services.commitEdits([upsert('event', buildEvent())]);
+    await waitUntilIdle();
+    phone.services.account.signOut();
+    await waitUntilIdle();
+
+    finishWrite();
+    await waitUntilIdle();
+
+    expect(getSession(phone)).toEqual({ status: 'signedOut' });
+  });
+
   test('keeps a late 401 from ending the next session', async () => {
     const phone = await startTestPhone();
     const pull = phone.adapters.network.holdNextResponse('GET /sync');
