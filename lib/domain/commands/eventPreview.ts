@@ -1,4 +1,4 @@
-/** What the editor says about an event before it is saved. */
+/** What the editor says about an event's conflicts. */
 import { CONFLICT_HORIZON_DAYS } from '@/constants/limits';
 
 import { applyEdits } from '../applyEdits';
@@ -7,8 +7,8 @@ import { createTable, type HouseholdView } from '../householdView';
 import { compareByStart, getDuration, type Interval, overlaps } from '../intervals';
 import { explainConflict, listAddedConflicts, type MemberReasons } from '../queries/conflicts';
 import { listBusyPeriods } from '../rules/busyTime';
-import type { DetectedConflict } from '../rules/detection';
-import { listOccurrences } from '../rules/occurrences';
+import { detectConflicts, type DetectedConflict } from '../rules/detection';
+import { listOccurrences, type Occurrence } from '../rules/occurrences';
 import { requiresMember } from '../rules/participants';
 import { getIntervalRange, getPeriodInterval, type Instant } from '../zones';
 
@@ -50,6 +50,20 @@ export function previewEventConflicts(
     conflict,
     members: explainConflict(result, conflict),
   }));
+}
+
+/** Returns the conflicts in which a saved `occurrence` lacks someone whom it requires. */
+export function listOccurrenceConflicts(
+  view: HouseholdView,
+  occurrence: Occurrence,
+): ExplainedConflict[] {
+  const { event, date } = occurrence;
+  return detectConflicts(view, getIntervalRange(occurrence, view.household.timeZone))
+    .filter(
+      ({ source }) =>
+        source.kind === 'event' && source.event.id === event.id && source.date === date,
+    )
+    .map((conflict) => ({ conflict, members: explainConflict(view, conflict) }));
 }
 
 /** Returns the other intervals as long as `original` within `searchWindow`, nearest first. */

@@ -1,0 +1,120 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRouter } from 'expo-router';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { EditorScreen } from '@/components/forms/EditorScreen';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { Button } from '@/components/ui';
+import { useHouseholdView } from '@/contexts/HouseholdViewContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { useEditorExit } from '@/hooks/useEditorExit';
+import { useEventActions } from '@/hooks/useEventActions';
+import type { EventFields } from '@/lib/domain/commands/eventFields';
+import type { Occurrence } from '@/lib/domain/rules/occurrences';
+import {
+  createEventSchema,
+  type EventSettings,
+  type EventValues,
+  findEventErrors,
+  toEventValues,
+} from '@/lib/forms/eventForm';
+
+import { ConflictPreview } from './ConflictPreview';
+import { EventOptionFields } from './EventOptionFields';
+import { EventPeopleFields } from './EventPeopleFields';
+import { EventTimeFields } from './EventTimeFields';
+
+interface EventEditorProps {
+  initialFields: EventFields;
+  /** The occurrence that is being edited. A new event has none. */
+  occurrence?: Occurrence;
+}
+
+export function EventEditor({ initialFields, occurrence }: EventEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { timeZone } = useHouseholdView().user;
+  const { adapters } = useServices();
+  const { storeEvent, removeEvent } = useEventActions();
+
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(createEventSchema(t)),
+    defaultValues: toEventValues(initialFields),
+    mode: 'onChange',
+  });
+  const { isDirty, isSubmitting } = formState;
+  const exitEditor = useEditorExit(isDirty);
+  const { value: settings, onChange: setSettings } = useController({
+    control,
+    name: 'settings',
+  }).field;
+  const errors = findEventErrors(t, settings, timeZone, occurrence?.event.repeat);
+  const settingsError = errors.times ?? errors.repeat;
+
+  function changeSettings(changes: Partial<EventSettings>): void {
+    setSettings({ ...settings, ...changes });
+  }
+
+  async function saveValues({ title, note }: EventValues): Promise<void> {
+    if (settingsError) {
+      // The field that shows the error may be scrolled out of view.
+      adapters.showToast({ text: settingsError });
+      return;
+    }
+    const isUnchanged = occurrence !== undefined && !isDirty;
+    if (isUnchanged || (await storeEvent({ ...settings, title, note }, occurrence))) {
+      const params = { date: settings.startDate };
+      exitEditor(() => router.dismissTo({ pathname: '/day/[date]', params }));
+    }
+  }
+
+  async function deleteOccurrence(deleted: Occurrence): Promise<void> {
+    if (await removeEvent(deleted)) exitEditor();
+  }
+
+  return (
+    <EditorScreen
+      title={t(occurrence ? 'events.editTitle' : 'events.newTitle')}
+      onSave={handleSubmit(saveValues)}
+      isSaving={isSubmitting}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        variant="title"
+        label={t('events.title.label')}
+        isLabelHidden
+        placeholder={t('events.title.placeholder')}
+        autoFocus={!occurrence}
+        returnKeyType="done"
+      />
+      <EventTimeFields settings={settings} error={errors.times} onChange={changeSettings} />
+      {!settingsError && (
+        <ConflictPreview settings={settings} occurrence={occurrence} onMove={changeSettings} />
+      )}
+      <EventPeopleFields
+        settings={settings}
+        savedEvent={occurrence?.event}
+        onChange={changeSettings}
+      />
+      <EventOptionFields
+        control={control}
+        settings={settings}
+        hasSavedNote={initialFields.note !== ''}
+        repeatError={errors.repeat}
+        onChange={changeSettings}
+      />
+      {occurrence && (
+        <Button
+          variant="danger"
+          icon={Trash2}
+          label={t('events.delete')}
+          onPress={() => deleteOccurrence(occurrence)}
+        />
+      )}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import isDeepEqual from 'fast-deep-equal';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LIMITS } from '@/constants/limits';
+import { useHouseholdView } from '@/contexts/HouseholdViewContext';
+import { useServices } from '@/contexts/ServicesContext';
+import type { EventFields } from '@/lib/domain/commands/eventFields';
+import { findExceededLimit } from '@/lib/domain/commands/eventLimits';
+import { previewEventConflicts } from '@/lib/domain/commands/eventPreview';
+import { canEditEvent, deleteEvent, type EditScope, saveEvent } from '@/lib/domain/commands/events';
+import type { Edit } from '@/lib/domain/edits';
+import type { HouseholdView } from '@/lib/domain/householdView';
+import type { Occurrence } from '@/lib/domain/rules/occurrences';
+import { extendRepeat } from '@/lib/forms/eventForm';
+
+import { useDialogs } from './useDialogs';
+import { useSaveEdits } from './useSaveEdits';
+
+const ALL_SCOPES: EditScope[] = ['one', 'following', 'all'];
+const SERIES_SCOPES: EditScope[] = ['following', 'all'];
+
+/** Each action resolves to true once it is stored, and to false if it is cancelled or refused. */
+interface EventActions {
+  storeEvent(fields: EventFields, occurrence?: Occurrence): Promise<boolean>;
+  removeEvent(occurrence: Occurrence): Promise<boolean>;
+}
+
+/** Keeps the dates that the partner has skipped since the editor opened. */
+function refreshExcludedDates(view: HouseholdView, occurrence: Occurrence): Occurrence {
+  const { excludedDates } = view.events.get(occurrence.event.id) ?? occurrence.event;
+  return { ...occurrence, event: { ...occurrence.event, excludedDates } };
+}
+
+export function useEventActions(): EventActions {
+  const { t } = useTranslation();
+  const view = useHouseholdView();
+  const { adapters } = useServices();
+  const { askChoice } = useDialogs();
+  const saveEdits = useSaveEdits();
+  // One id for the life of the editor, so that a repeated save writes the same row.
+  const [newId] = useState(() => adapters.generateId());
+
+  async function askScope(
+    action: 'save' | 'delete',
+    { event }: Occurrence,
+    scopes: EditScope[],
+  ): Promise<EditScope | null> {
+    if (event.repeat.freq === 'none') return 'all';
+    return askChoice({
+      title: t(`events.scope.${action}`),
+      message: t('events.scope.message', { title: event.title }),
+      choices: scopes.map((value) => ({
+        value,
+        label: t(`events.scope.options.${value}`),
+        isDestructive: action === 'delete',
+      })),
+    });
+  }
+
+  /** Tells the user why the server would reject `edits`, and returns false if it would. */
+  function checkEdits(edits: readonly Edit[], occurrence?: Occurrence): boolean {
+    const currentEvent = occurrence && view.events.get(occurrence.event.id);
+    if (currentEvent && !canEditEvent(view, currentEvent)) {
+      adapters.showToast({ text: t('events.errors.noLongerShared') });
+      return false;
+    }
+    const limitName = findExceededLimit(view, edits);
+    if (!limitName) return true;
+    adapters.showToast({ text: t(`events.limits.${limitName}`, { limit: LIMITS[limitName] }) });
+    return false;
+  }
+
+  async function storeEvent(fields: EventFields, opened?: Occurrence): Promise<boolean> {
+    const occurrence = opened && refreshExcludedDates(view, opened);
+    const keepsRepeat = isDeepEqual(fields.repeat, occurrence?.event.repeat);
+    const scopes = keepsRepeat ? ALL_SCOPES : SERIES_SCOPES;
+    const scope = occurrence ? await askScope('save', occurrence, scopes) : 'all';
+    if (!scope) return false;
+    const change = { fields: extendRepeat(fields), newId, occurrence, scope };
+    const edits = saveEvent(view, change);
+    if (!checkEdits(edits, occurrence)) return false;
+    return saveEdits(edits, { addsConflicts: previewEventConflicts(view, change).length > 0 });
+  }
+
+  async function removeEvent(opened: Occurrence): Promise<boolean> {
+    const occurrence = refreshExcludedDates(view, opened);
+    const scope = await askScope('delete', occurrence, ALL_SCOPES);
+    if (!scope) return false;
+    const edits = deleteEvent(view, occurrence, scope);
+    if (!checkEdits(edits, occurrence)) return false;
+    return saveEdits(edits, { undoMessage: t('events.deleted', { title: opened.event.title }) });
+  }
+
+  return { storeEvent, removeEvent };
+}
