@@ -1,12 +1,18 @@
+import { LIMITS } from '@/constants/limits';
+
+import {
+  type CareWindow,
+  getSingleDate,
+  getWindowEntity,
+  type WindowEntity,
+  type WindowFields,
+} from '../careWindows';
 import { DAY_MS, getWeekday } from '../dates';
-import type { Draft, Edit } from '../edits';
+import type { Edit } from '../edits';
 import type { HouseholdView } from '../householdView';
 import type { Interval } from '../intervals';
-import type { CaregiverWindow, CareNeed, LocalDate, LocalTime } from '../rows';
+import type { CaregiverWindow, LocalDate, LocalTime } from '../rows';
 import { toLocalDate, toLocalTime } from '../zones';
-
-type WindowRow = CareNeed | CaregiverWindow;
-type WindowFields = Omit<Draft<CareNeed>, 'id' | 'householdId' | 'label'>;
 
 /** A period on one date, in the household's zone. */
 export interface OneDayPeriod {
@@ -15,18 +21,29 @@ export interface OneDayPeriod {
   end: LocalTime;
 }
 
-function setExcludedDates(window: WindowRow, excludedDates: LocalDate[]): Edit[] {
+function setExcludedDates(window: CareWindow, excludedDates: LocalDate[]): Edit[] {
   return 'caregiverName' in window
     ? [{ entity: 'caregiverWindow', op: 'upsert', row: { ...window, excludedDates } }]
     : [{ entity: 'careNeed', op: 'upsert', row: { ...window, excludedDates } }];
 }
 
 /** Cancels the period of `window` that starts on `date`. */
-export function excludeDate(window: WindowRow, date: LocalDate): Edit[] {
-  return setExcludedDates(window, Array.from(new Set([...window.excludedDates, date])).sort());
+export function excludeDate(window: CareWindow, date: LocalDate): Edit[] {
+  const excludedDates = Array.from(new Set([...window.excludedDates, date])).sort();
+  // At the limit, the earliest date makes room for the new one.
+  return setExcludedDates(window, excludedDates.slice(-LIMITS.excludedDateCount));
 }
 
-export function restoreDate(window: WindowRow, date: LocalDate): Edit[] {
+export function deleteWindow(window: CareWindow): Edit[] {
+  return [{ entity: getWindowEntity(window), op: 'delete', id: window.id }];
+}
+
+/** Excludes `date` from a recurring window, and deletes a window that has no other date. */
+export function cancelDate(window: CareWindow, date: LocalDate): Edit[] {
+  return getSingleDate(window) === null ? excludeDate(window, date) : deleteWindow(window);
+}
+
+export function restoreDate(window: CareWindow, date: LocalDate): Edit[] {
   const excludedDates = window.excludedDates.filter((excludedDate) => excludedDate !== date);
   return setExcludedDates(window, excludedDates);
 }
@@ -58,6 +75,20 @@ export function addCover(
   cover: OneDayPeriod & Pick<CaregiverWindow, 'id' | 'caregiverName'>,
 ): Edit[] {
   const { id, caregiverName } = cover;
-  const row = { id, householdId: view.household.id, caregiverName, ...createOneDayWindow(cover) };
-  return [{ entity: 'caregiverWindow', op: 'upsert', row }];
+  return saveWindow(view, 'caregiverWindow', {
+    id,
+    name: caregiverName,
+    ...createOneDayWindow(cover),
+  });
+}
+
+export function saveWindow(
+  view: HouseholdView,
+  entity: WindowEntity,
+  { name, ...fields }: WindowFields & { id: string; name: string },
+): Edit[] {
+  const row = { ...fields, householdId: view.household.id };
+  return entity === 'careNeed'
+    ? [{ entity, op: 'upsert', row: { ...row, label: name } }]
+    : [{ entity, op: 'upsert', row: { ...row, caregiverName: name } }];
 }
