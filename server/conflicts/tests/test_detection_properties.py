@@ -99,13 +99,16 @@ def draw_case(draw):
         care_needs=draw_windows(draw, "need", days),
         caregiver_windows=draw_windows(draw, "caregiver", days),
     )
-    return schedule, DateRange(centre, centre).extend(draw(st.integers(0, 2)), 1)
+    return schedule, DateRange(row_dates[0], row_dates[-1])
+
+
+property_settings = settings(
+    max_examples=150, deadline=None, database=None, suppress_health_check=[HealthCheck.too_slow]
+)
 
 
 @seed(2027)
-@settings(
-    max_examples=150, deadline=None, database=None, suppress_health_check=[HealthCheck.too_slow]
-)
+@property_settings
 @given(draw_case())
 def test_detection_agrees_with_minute_by_minute_check(case):
     schedule, dates = case
@@ -113,3 +116,18 @@ def test_detection_agrees_with_minute_by_minute_check(case):
     expected = detect_by_minute(schedule, dates, checked_dates=dates.extend(3, 14))
 
     assert detect_conflicts(schedule, dates) == expected
+
+
+@seed(2027)
+@property_settings
+@given(draw_case())
+def test_conflicts_of_date_do_not_depend_on_requested_range(case):
+    schedule, dates = case
+
+    date_by_date = [
+        conflict
+        for day in dates.list_dates()
+        for conflict in detect_conflicts(schedule, DateRange(day, day))
+    ]
+
+    assert date_by_date == detect_conflicts(schedule, dates)
