@@ -4,7 +4,6 @@ from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.views import APIView
 
 from accounts.client_ip import get_client_ip
 from accounts.models import DeviceToken, User
@@ -13,10 +12,10 @@ from accounts.sign_in import request_sign_in_code, verify_sign_in_code
 from accounts.tokens import issue_token, revoke_token
 from core.choices import Language
 from core.serializers import ErrorSerializer
-from core.views import PublicView
+from core.views import PublicView, UncachedView
 
 
-class AuthenticatedView(APIView):
+class AuthenticatedView(UncachedView):
     """Exposes the result of DeviceTokenAuthentication with its types."""
 
     @property

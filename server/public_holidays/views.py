@@ -1,8 +1,8 @@
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.views import APIView
 
+from accounts.views import AuthenticatedView
 from public_holidays.serializers import (
     CountryQuerySerializer,
     HolidayQuerySerializer,
@@ -12,7 +12,7 @@ from public_holidays.serializers import (
 from public_holidays.services import list_holidays, list_regions
 
 
-class HolidaysView(APIView):
+class HolidaysView(AuthenticatedView):
     @extend_schema(
         operation_id="listHolidays",
         parameters=[HolidayQuerySerializer],
@@ -25,7 +25,7 @@ class HolidaysView(APIView):
         return Response(HolidaySerializer(list_holidays(**query.validated_data), many=True).data)
 
 
-class HolidayRegionsView(APIView):
+class HolidayRegionsView(AuthenticatedView):
     @extend_schema(
         operation_id="listHolidayRegions",
         parameters=[CountryQuerySerializer],
