@@ -6,3 +6,6 @@ import { LIMITS } from '@/constants/limits';
 export const dateSchema = z.iso
   .date()
   .refine((date) => LIMITS.minDate <= date && date <= LIMITS.maxDate);
+
+/** An `HH:mm` time. */
+export const timeSchema = z.iso.time({ precision: z.TimePrecision.Minute });

@@ -15,7 +15,7 @@ import {
   toLocalMinute,
 } from '@/lib/domain/zones';
 
-import { dateParamSchema, timeParamSchema } from './routeParams';
+import { dateSchema, timeSchema } from './dateSchema';
 
 const DEFAULT_START_TIME = '09:00';
 const DEFAULT_DURATION_MS = HOUR_MS;
@@ -24,10 +24,10 @@ const LAST_HOUR_OF_DAY = 23;
 export const eventParamsSchema = z
   .object({
     id: z.string(),
-    occurrence: dateParamSchema,
-    date: dateParamSchema,
-    time: timeParamSchema,
-    endTime: timeParamSchema,
+    occurrence: dateSchema,
+    date: dateSchema,
+    time: timeSchema,
+    endTime: timeSchema,
     allDay: z.literal('1'),
     shared: z.literal('1'),
   })

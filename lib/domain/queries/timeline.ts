@@ -21,7 +21,7 @@ import { assignLanes, type Lane } from './lanes';
 import { getShiftChip, type ShiftChip } from './month';
 
 /** Lanes leave room to draw every event at least this many minutes long. */
-export const MIN_EVENT_BLOCK_MINUTES = 30;
+export const MIN_EVENT_BLOCK_MINUTES = 60;
 
 /** An item clipped to the day and positioned by wall-clock minute, from 0 to 1440. */
 export interface Block<Item> {

@@ -1,0 +1,57 @@
+import { useRouter } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { BackButton } from '@/components/navigation/BackButton';
+import { IconButton, TitleBar } from '@/components/ui';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useToday } from '@/hooks/useNow';
+import { addDays, countDaysBetween } from '@/lib/domain/dates';
+import type { LocalDate } from '@/lib/domain/rows';
+import { capitalise } from '@/lib/formatting/createFormatter';
+import { dateSchema } from '@/lib/forms/dateSchema';
+
+/** The narrowest window in which the longest month's name fits beside the three buttons. */
+const MIN_WIDTH_FOR_FULL_MONTH = 390;
+
+export const DayTitleBar = memo(function DayTitleBar({ date }: { date: LocalDate }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const today = useToday();
+  const { formatDate } = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_MONTH;
+
+  function describeDistance(): string {
+    const dayCount = countDaysBetween(today, date);
+    if (dayCount === 0) return t('day.today');
+    const distance = t(dayCount > 0 ? 'day.future' : 'day.past', { count: Math.abs(dayCount) });
+    const year = date.slice(0, 4);
+    return today.startsWith(year) ? distance : `${distance} · ${year}`;
+  }
+
+  function getStepProps(dayCount: number) {
+    const nextDate = addDays(date, dayCount);
+    return {
+      isDisabled: !dateSchema.safeParse(nextDate).success,
+      onPress: () => router.setParams({ date: nextDate }),
+    };
+  }
+
+  return (
+    <TitleBar
+      title={capitalise(formatDate(date, isNarrow ? 'weekdayDayShortMonth' : 'weekdayDayMonth'))}
+      tagline={describeDistance()}
+      leading={<BackButton />}
+      actions={
+        <>
+          <IconButton icon={ChevronLeft} label={t('day.previous')} {...getStepProps(-1)} />
+          <IconButton icon={ChevronRight} label={t('day.next')} {...getStepProps(1)} />
+        </>
+      }
+    />
+  );
+});

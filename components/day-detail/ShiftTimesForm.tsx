@@ -1,0 +1,81 @@
+import isDeepEqual from 'fast-deep-equal';
+import { type ReactElement, useState } from 'react';
+
+import { DateTimeChip } from '@/components/forms/DateTimeChip';
+import { Button, ListRow, RowGroup, Text } from '@/components/ui';
+import { useWordingContext } from '@/hooks/useWordingContext';
+import { endsOnNextDate, MINUTE_MS } from '@/lib/domain/dates';
+import { getDuration } from '@/lib/domain/intervals';
+import type { LocalDate, ShiftType } from '@/lib/domain/rows';
+import { listShiftPeriods, type ShiftPeriod } from '@/lib/domain/rules/shifts';
+import { getPeriodInterval } from '@/lib/domain/zones';
+import { describeShiftPeriods } from '@/lib/formatting/describeShiftType';
+
+interface ShiftTimesFormProps {
+  date: LocalDate;
+  shiftType: ShiftType;
+  initialPeriod: ShiftPeriod;
+  isOverridden: boolean;
+  /** Null restores the times of the type. */
+  onSave: (period: ShiftPeriod | null) => void;
+}
+
+/** Every pair of times is a valid period, so there is nothing to validate. */
+export function ShiftTimesForm({
+  date,
+  shiftType,
+  initialPeriod,
+  isOverridden,
+  onSave,
+}: ShiftTimesFormProps): ReactElement {
+  const { view, t, formatter } = useWordingContext();
+  const [period, setPeriod] = useState(initialPeriod);
+  const { start, end } = period;
+  const usualPeriods = listShiftPeriods(shiftType);
+  const interval = getPeriodInterval(date, start, end, view.user.timeZone);
+  const duration = formatter.formatDuration(Math.max(0, getDuration(interval)) / MINUTE_MS);
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          title={t('common.starts')}
+          trailing={
+            <DateTimeChip
+              mode="time"
+              label={t('common.starts')}
+              value={start}
+              onChange={(time) => setPeriod({ start: time, end })}
+            />
+          }
+        />
+        <ListRow
+          title={t('common.ends')}
+          subtitle={endsOnNextDate(start, end) ? t('day.times.nextDay', { duration }) : duration}
+          trailing={
+            <DateTimeChip
+              mode="time"
+              label={t('common.ends')}
+              value={end}
+              onChange={(time) => setPeriod({ start, end: time })}
+            />
+          }
+        />
+      </RowGroup>
+      <Text variant="secondary">
+        {t(usualPeriods.length > 1 ? 'day.times.splitHint' : 'day.times.hint', {
+          shift: shiftType.name,
+          times: describeShiftPeriods(t, formatter, usualPeriods),
+        })}
+      </Text>
+      <Button
+        size="large"
+        label={t('common.save')}
+        onPress={() => onSave(isDeepEqual([period], usualPeriods) ? null : period)}
+      />
+      {isOverridden && (
+        <Button variant="plain" label={t('day.times.reset')} onPress={() => onSave(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ViewStyle } from 'react-native';
+
+import { fromMinuteOfDay, MINUTES_PER_DAY } from '@/lib/domain/dates';
+import type { Lane } from '@/lib/domain/queries/lanes';
+import { type Block, MIN_EVENT_BLOCK_MINUTES } from '@/lib/domain/queries/timeline';
+import type { LocalTime } from '@/lib/domain/rows';
+
+export const PICK_STEP_MINUTES = 15;
+export const LAST_PICKABLE_MINUTE = MINUTES_PER_DAY - PICK_STEP_MINUTES;
+
+const POINTS_PER_MINUTE = 22 / 60;
+export const TIMELINE_HEIGHT = MINUTES_PER_DAY * POINTS_PER_MINUTE;
+export const MIN_EVENT_HEIGHT = MIN_EVENT_BLOCK_MINUTES * POINTS_PER_MINUTE;
+export const BLOCK_RADIUS = 8;
+export const COLUMN_GAP = 6;
+
+interface VerticalBounds {
+  top: number;
+  height: number;
+}
+
+/** Returns the distance of `minuteOfDay` from the top of the timeline, in points. */
+export function toOffset(minuteOfDay: number): number {
+  return minuteOfDay * POINTS_PER_MINUTE;
+}
+
+/** Returns the pickable time that is nearest to `offset`, which may lie outside the timeline. */
+export function toPickableTime(offset: number): LocalTime {
+  const minute = Math.round(offset / POINTS_PER_MINUTE / PICK_STEP_MINUTES) * PICK_STEP_MINUTES;
+  return fromMinuteOfDay(Math.min(Math.max(minute, 0), LAST_PICKABLE_MINUTE));
+}
+
+export function getVerticalBounds(block: Block<unknown>, minHeight = 0): VerticalBounds {
+  const height = Math.max(toOffset(block.endMinute - block.startMinute), minHeight);
+  return { top: toOffset(block.startMinute), height };
+}
+
+export function getLaneBounds({ lane, laneCount }: Lane): Pick<ViewStyle, 'left' | 'width'> {
+  return { left: `${(100 * lane) / laneCount}%`, width: `${100 / laneCount}%` };
+}
+
+/** An edge at which the item continues into another day is square. */
+export function getCornerRadii({ startsEarlier, endsLater }: Block<unknown>): ViewStyle {
+  const topRadius = startsEarlier ? 0 : BLOCK_RADIUS;
+  const bottomRadius = endsLater ? 0 : BLOCK_RADIUS;
+  return {
+    borderTopLeftRadius: topRadius,
+    borderTopRightRadius: topRadius,
+    borderBottomLeftRadius: bottomRadius,
+    borderBottomRightRadius: bottomRadius,
+  };
+}
