@@ -3,13 +3,16 @@ import Baby from 'lucide-react-native/icons/baby';
 import Check from 'lucide-react-native/icons/check';
 import Repeat from 'lucide-react-native/icons/repeat';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
-import { Card, IconDisc, Row, Text, Touchable } from '@/components/ui';
+import { Card, IconButton, IconDisc, Row, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
+import { useServices } from '@/contexts/ServicesContext';
 import { usePalette } from '@/contexts/ThemeContext';
 
 const STEPS = [
@@ -18,12 +21,15 @@ const STEPS = [
   { key: 'partner', icon: UserPlus, tint: 'blue', href: '/invite' },
 ] as const;
 
-/** A new household's first steps, until all are done. */
+/** A new household's first steps, until all are done or the user closes the card. */
 export function SetupSteps(): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
   const palette = usePalette();
   const { user, members, assignments, careNeeds } = useHouseholdView();
+  const { preferences } = useServices().stores;
+  const isDismissed = useStore(preferences, (state) => state.isSetupDismissed);
+  if (isDismissed) return null;
 
   const isDone = {
     shifts: Array.from(assignments.values()).some(({ userId }) => userId === user.id),
@@ -39,6 +45,12 @@ export function SetupSteps(): ReactElement | null {
         <Text role="heading" variant="cardTitle" style={styles.title}>
           {t('calendar.setup.title', { count: remainingCount })}
         </Text>
+        <IconButton
+          icon={X}
+          variant="plain"
+          label={t('calendar.setup.dismiss')}
+          onPress={() => preferences.setState({ isSetupDismissed: true })}
+        />
       </Row>
       <Row style={styles.steps}>
         {STEPS.map(({ key, icon, tint, href }) =>

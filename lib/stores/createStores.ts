@@ -41,6 +41,7 @@ export interface PreferencesState {
   appearance: 'system' | 'light' | 'dark';
   language: 'system' | Language;
   calendarMode: 'month' | 'week';
+  isSetupDismissed: boolean;
 }
 
 export interface NotificationState {
@@ -84,6 +85,7 @@ export function createStores(): Stores {
       appearance: 'system',
       language: 'system',
       calendarMode: 'month',
+      isSetupDismissed: false,
     })),
     notifications: createStore<NotificationState>(() => ({ permission: 'undetermined' })),
     holidays: createStore<HolidayState>(() => ({})),

@@ -14,7 +14,12 @@ async function setPreferences(phone, preferences) {
 describe('preferences', () => {
   test('survive a restart', async () => {
     const phone = await startTestPhone();
-    const preferences = { appearance: 'dark', language: 'es', calendarMode: 'week' };
+    const preferences = {
+      appearance: 'dark',
+      language: 'es',
+      calendarMode: 'week',
+      isSetupDismissed: true,
+    };
     await setPreferences(phone, preferences);
 
     const { services } = await restartTestPhone(phone);
