@@ -37,7 +37,7 @@ export function DateStack({ date }: { date: LocalDate }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stack: { width: DATE_STACK_WIDTH, alignItems: 'center', justifyContent: 'center' },
+  stack: { width: DATE_STACK_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 1 },
   dayNumber: {
     width: 28,
     height: 28,

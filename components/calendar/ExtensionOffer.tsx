@@ -1,5 +1,5 @@
 import Repeat from 'lucide-react-native/icons/repeat';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '@/components/ui';
@@ -15,15 +15,18 @@ export function ExtensionOffer(): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const saveEdits = useSaveEdits();
+  const [isSaving, setIsSaving] = useState(false);
   const endingPattern = findEndingPattern(useHouseholdView(), useToday());
   if (!endingPattern) return null;
 
-  function extendPattern(pattern: AppliedPattern): void {
+  async function extendPattern(pattern: AppliedPattern): Promise<void> {
+    setIsSaving(true);
     const extension = planExtension(pattern);
     const date = formatDate(extension.range.to, 'dayShortMonthYear');
-    void saveEdits((view) => applyPattern(view, extension), {
+    await saveEdits((view) => applyPattern(view, extension), {
       undoMessage: t('calendar.extension.done', { date }),
     });
+    setIsSaving(false);
   }
 
   const { name, appliedEndDate } = endingPattern;
@@ -35,6 +38,7 @@ export function ExtensionOffer(): ReactElement | null {
       action={
         <Button
           label={t('calendar.extension.action')}
+          isBusy={isSaving}
           onPress={() => extendPattern(endingPattern)}
         />
       }

@@ -11,7 +11,8 @@ import { usePalette } from '@/contexts/ThemeContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ShiftChip } from '@/lib/domain/queries/month';
 import type { ShiftType } from '@/lib/domain/rows';
-import { describeShiftType } from '@/lib/formatting/describeShiftType';
+import { listShiftPeriods } from '@/lib/domain/rules/shifts';
+import { describeShiftPeriods } from '@/lib/formatting/describeShiftType';
 import { playSelectionHaptic } from '@/lib/haptics';
 
 interface ShiftPaletteProps {
@@ -39,7 +40,8 @@ export function ShiftPalette({
     if (chip === null || chip === 'off') {
       return t(`calendar.assign.${chip ?? 'clear'}`, { returnObjects: true });
     }
-    return { name: chip.name, detail: describeShiftType(t, formatter, chip) };
+    const times = describeShiftPeriods(t, formatter, listShiftPeriods(chip));
+    return { name: chip.name, detail: chip.isDayOff ? t('shifts.dayOff') : times };
   }
 
   function selectChip(chip: ShiftChip): void {

@@ -7,6 +7,7 @@ import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { useNow } from '@/hooks/useNow';
 import { getOffset } from '@/lib/domain/zones';
+import { getTimeZoneLabel } from '@/lib/locations/timeZones';
 
 /** Names the viewer's zone while the device's clock shows another time. */
 export function TimeZoneNotice(): ReactElement | null {
@@ -16,6 +17,6 @@ export function TimeZoneNotice(): ReactElement | null {
   const now = useNow();
   if (getOffset(timeZone, now) === getOffset(deviceTimeZone, now)) return null;
 
-  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  const city = getTimeZoneLabel(timeZone);
   return <Notice icon={Globe} tint="slate" text={t('calendar.timeZone', { city })} />;
 }

@@ -3,15 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CoverageBadge } from '@/components/schedule/CoverageBadge';
-import { Column, Row, Text, Touchable } from '@/components/ui';
+import { Column, Touchable } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useFormatter } from '@/hooks/useFormatter';
+import { compareByStart } from '@/lib/domain/intervals';
+import { isOtherOpenConflict } from '@/lib/domain/queries/conflicts';
 import type { DayTimeline } from '@/lib/domain/queries/timeline';
+import type { Occurrence } from '@/lib/domain/rules/occurrences';
 import { describeCalendarDay } from '@/lib/formatting/describeCalendarDay';
 
 import { DATE_STACK_WIDTH, DateStack } from './DateStack';
-import { ConflictMarker, HolidayMarker } from './markers';
+import { ConflictMarker } from './markers';
+import { WeekRowCaption } from './WeekRowCaption';
 import { WeekTrack } from './WeekTrack';
 
 const BORDER_WIDTH = 1;
@@ -31,10 +35,11 @@ interface WeekRowProps {
   onPress: () => void;
 }
 
-function countEvents({ allDayEvents, columns }: DayTimeline): number {
+function listTimelineOccurrences({ allDayEvents, columns }: DayTimeline): Occurrence[] {
   const items = columns.flatMap(({ blocks }) => blocks.map(({ item }) => item));
   // An event that involves both members is in both columns.
-  return allDayEvents.length + new Set(items.filter(({ kind }) => kind === 'event')).size;
+  const timedEvents = new Set(items.filter((item) => item.kind === 'event'));
+  return [...allDayEvents, ...Array.from(timedEvents).sort(compareByStart)];
 }
 
 export function WeekRow({
@@ -47,14 +52,10 @@ export function WeekRow({
   const { t } = useTranslation();
   const palette = usePalette();
   const formatter = useFormatter();
-  const { date, coverage, columns, allDayEvents, conflicts } = timeline;
-  const hasOtherConflict = conflicts.some(
-    ({ type, isAcknowledged }) => type !== 'uncovered' && !isAcknowledged,
-  );
-  const caption = [holidayName, ...allDayEvents.map(({ event }) => event.title)]
-    .filter(Boolean)
-    .join(' · ');
-  const eventCount = countEvents(timeline);
+  const { date, coverage, columns, conflicts } = timeline;
+  const hasOtherConflict = conflicts.some(isOtherOpenConflict);
+  const occurrences = listTimelineOccurrences(timeline);
+  const eventCount = occurrences.length;
   const day = { date, isToday, coverage, holidayName, eventCount, hasOtherConflict };
   const borderColor = coverage === 'uncovered' ? palette.tints.danger.foreground : palette.outline;
 
@@ -66,15 +67,8 @@ export function WeekRow({
     >
       <DateStack date={date} />
       <Column fills>
-        {caption !== '' && (
-          <Row gap="xs" style={styles.caption}>
-            {holidayName !== undefined && <HolidayMarker size={10} />}
-            <Text variant="chip" tone="accent" numberOfLines={1} style={styles.captionText}>
-              {caption}
-            </Text>
-          </Row>
-        )}
         <WeekTrack timeline={timeline} width={trackWidth} />
+        <WeekRowCaption date={date} holidayName={holidayName} occurrences={occurrences} />
       </Column>
       <View style={styles.badges}>
         <CoverageBadge coverage={coverage} />
@@ -92,7 +86,5 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH,
     borderRadius: RADIUS.card,
   },
-  caption: { marginBottom: 2 },
-  captionText: { flexShrink: 1 },
   badges: { width: BADGE_COLUMN_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 6 },
 });

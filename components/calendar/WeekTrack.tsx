@@ -7,16 +7,15 @@ import { Text } from '@/components/ui';
 import { RADIUS } from '@/constants/spacing';
 import { usePalette } from '@/contexts/ThemeContext';
 import { MINUTES_PER_DAY } from '@/lib/domain/dates';
-import type { Block, DayTimeline } from '@/lib/domain/queries/timeline';
+import type { Block, DayTimeline, MemberColumn } from '@/lib/domain/queries/timeline';
 import type { Member } from '@/lib/domain/rows';
-import type { BusyPeriod } from '@/lib/domain/rules/busyTime';
 
 import { HourLines } from './HourAxis';
 
 const LANE_HEIGHT = 22;
 /** An upper bound on the mean width of a label's characters, in points. */
 const CHARACTER_WIDTH = 7;
-const LABEL_PADDING = 6;
+const LABEL_PADDING = 8;
 
 function getDayFraction({ startMinute, endMinute }: Block<unknown>): number {
   return (endMinute - startMinute) / MINUTES_PER_DAY;
@@ -51,6 +50,7 @@ export function WeekTrack({ timeline, width }: WeekTrackProps): ReactElement {
     <View style={styles.track}>
       {renderBands(careBlocks, { backgroundColor: controlFill })}
       {renderBands(caregiverBlocks, { backgroundColor: tints.success.fill })}
+      {renderBands(gapBlocks, { backgroundColor: tints.danger.fill })}
       <HourLines />
       {columns.map(({ member, blocks }) => (
         <View key={member.id} style={styles.lane}>
@@ -65,45 +65,47 @@ export function WeekTrack({ timeline, width }: WeekTrackProps): ReactElement {
 }
 
 interface BusyBarProps {
-  block: Block<BusyPeriod>;
+  block: MemberColumn['blocks'][number];
   member: Member;
   trackWidth: number;
 }
 
 function BusyBar({ block, member, trackWidth }: BusyBarProps): ReactElement {
   const { t } = useTranslation();
-  const { tints, surface } = usePalette();
-  const { item } = block;
-  const memberColour = tints[member.colour].foreground;
+  const { tints } = usePalette();
+  const { item, laneCount } = block;
+  const memberTint = tints[member.colour];
   const barStyle = [styles.block, styles.bar, getBlockPosition(block)];
 
+  if (item.kind === 'event') {
+    const colours = { backgroundColor: memberTint.fill, borderColor: memberTint.foreground };
+    return <View style={[barStyle, styles.event, laneCount > 1 && styles.overlapping, colours]} />;
+  }
+
+  const { name, code, colour } = item.shiftType;
+  const { foreground, fill } = tints[colour];
+
   /** Renders the first of `labels` that fits the bar. */
-  function renderLabel(labels: string[], colour: string): ReactElement | null {
+  function renderLabel(labels: string[]): ReactElement | null {
     const labelWidth = getDayFraction(block) * trackWidth - LABEL_PADDING;
     const label = labels.find(({ length }) => length * CHARACTER_WIDTH <= labelWidth);
     return label === undefined ? null : (
-      <Text variant="chip" colour={colour} numberOfLines={1} allowFontScaling={false}>
+      <Text variant="chip" colour={foreground} numberOfLines={1} allowFontScaling={false}>
         {label}
       </Text>
     );
   }
 
-  if (item.kind === 'event') {
-    return (
-      <View
-        style={[barStyle, styles.event, { backgroundColor: surface, borderColor: memberColour }]}
-      >
-        {renderLabel([item.event.title], memberColour)}
-      </View>
-    );
-  }
-
-  const { name, code, colour } = item.shiftType;
-  const { foreground, fill } = tints[colour];
   if (item.kind === 'work') {
     return (
-      <View style={[barStyle, styles.work, { backgroundColor: fill, borderColor: memberColour }]}>
-        {renderLabel([name, code], foreground)}
+      <View
+        style={[
+          barStyle,
+          styles.work,
+          { backgroundColor: fill, borderColor: memberTint.foreground },
+        ]}
+      >
+        {renderLabel([name, code])}
       </View>
     );
   }
@@ -111,7 +113,7 @@ function BusyBar({ block, member, trackWidth }: BusyBarProps): ReactElement {
   return (
     <View style={barStyle}>
       <Hatch colour={fill} />
-      {item.kind === 'sleep' && renderLabel([t('calendar.week.sleep')], foreground)}
+      {item.kind === 'sleep' && renderLabel([t('calendar.week.sleep')])}
     </View>
   );
 }
@@ -121,6 +123,8 @@ const styles = StyleSheet.create({
   lane: { height: LANE_HEIGHT },
   block: { position: 'absolute', top: 0, bottom: 0, borderRadius: RADIUS.chip },
   bar: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  work: { borderLeftWidth: 3 },
+  work: { alignItems: 'flex-start', paddingLeft: 4, borderLeftWidth: 3 },
   event: { top: 2, bottom: 2, minWidth: 6, borderWidth: 1.5 },
+  // Stays below the label of the bar that it overlaps.
+  overlapping: { top: LANE_HEIGHT - 5, bottom: -1, borderWidth: 3 },
 });

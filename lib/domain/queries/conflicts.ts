@@ -38,6 +38,11 @@ function hasSameIntervals(row: ConflictRow, conflict: DetectedConflict): boolean
   );
 }
 
+/** Tells whether `conflict` is open and of a type that the coverage badge does not show. */
+export function isOtherOpenConflict({ type, isAcknowledged }: Conflict): boolean {
+  return type !== 'uncovered' && !isAcknowledged;
+}
+
 /** Returns the conflicts dated within `range`, sorted by start. */
 export function listConflicts(view: HouseholdView, range: DateRange): Conflict[] {
   const acknowledgedRows = indexAcknowledgedRows(view.conflicts);

@@ -13,7 +13,7 @@ import { listBusyPeriods, preventsChildcare } from '../rules/busyTime';
 import { type Coverage, getCoverage, listCarePeriodsOn } from '../rules/coverage';
 import { type CarePeriod, listCaregiverPeriods } from '../rules/windows';
 
-import { type Conflict, listConflicts } from './conflicts';
+import { type Conflict, isOtherOpenConflict, listConflicts } from './conflicts';
 
 /** An interval of a care period, and who is there for it. */
 export type Cover = Interval &
@@ -78,7 +78,7 @@ export function summarizeDay(view: HouseholdView, date: LocalDate): DaySummary {
     carePeriods,
     covers: mergeIntervals(carePeriods).flatMap((item) => listCovers(view, item, missingMembers)),
     gaps: conflicts.filter(({ type }) => type === 'uncovered'),
-    otherConflicts: conflicts.filter((item) => item.type !== 'uncovered' && !item.isAcknowledged),
+    otherConflicts: conflicts.filter(isOtherOpenConflict),
     membersWithMissingShifts: missingMembers,
   };
 }

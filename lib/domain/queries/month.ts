@@ -7,7 +7,7 @@ import { type Coverage, getCoverage } from '../rules/coverage';
 import { groupOccurrencesByDate } from '../rules/occurrences';
 import { SHARED_OWNER_ID } from '../rules/participants';
 
-import { listConflicts } from './conflicts';
+import { isOtherOpenConflict, listConflicts } from './conflicts';
 
 /** What a member is assigned on a date: a shift type, "off", or null for no assignment. */
 export type ShiftChip = ShiftType | 'off' | null;
@@ -50,9 +50,7 @@ export function buildMonth(view: HouseholdView, dateInMonth: LocalDate): MonthCe
       hasPartnerEvent: partner !== null && ownerIds.includes(partner.id),
       hasSharedEvent: ownerIds.includes(SHARED_OWNER_ID),
       coverage: getCoverage(view, date, conflicts),
-      hasOtherConflict: conflicts.some(
-        ({ type, isAcknowledged }) => type !== 'uncovered' && !isAcknowledged,
-      ),
+      hasOtherConflict: conflicts.some(isOtherOpenConflict),
     };
   });
 }
