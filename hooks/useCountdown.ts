@@ -13,14 +13,22 @@ interface Countdown {
 export function useCountdown(durationSeconds: number): Countdown {
   const { clock } = useServices().adapters;
   const [startedAt, setStartedAt] = useState(() => clock.now());
-  const [now, setNow] = useState(startedAt);
-  const elapsedSeconds = Math.floor(Math.max(0, now - startedAt) / SECOND_MS);
-  const remainingSeconds = Math.max(0, durationSeconds - elapsedSeconds);
-  const isRunning = remainingSeconds > 0;
+  const [remainingSeconds, setRemainingSeconds] = useState(durationSeconds);
 
   useEffect(() => {
-    if (isRunning) return clock.startTimer(() => setNow(clock.now()), SECOND_MS);
-  }, [clock, isRunning, now]);
+    let cancelTimer = clock.startTimer(updateCount, SECOND_MS);
+    function updateCount(): void {
+      const seconds = durationSeconds - Math.round((clock.now() - startedAt) / SECOND_MS);
+      setRemainingSeconds(Math.max(0, seconds));
+      if (seconds > 0) cancelTimer = clock.startTimer(updateCount, SECOND_MS);
+    }
+    return () => cancelTimer();
+  }, [clock, durationSeconds, startedAt]);
 
-  return { remainingSeconds, restart: () => setStartedAt(clock.now()) };
+  function restart(): void {
+    setStartedAt(clock.now());
+    setRemainingSeconds(durationSeconds);
+  }
+
+  return { remainingSeconds, restart };
 }

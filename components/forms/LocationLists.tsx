@@ -18,7 +18,7 @@ export function TimeZoneList({ value, ...listProps }: LocationListProps): ReactE
     <SearchList
       {...listProps}
       searchLabel={t('settings.search.timeZones')}
-      options={listTimeZoneOptions(i18n.language)}
+      options={listTimeZoneOptions(t, i18n.language)}
       value={resolveTimeZone(value)}
     />
   );

@@ -10,7 +10,7 @@ import {
   Divider,
   IllustratedMessage,
   OptionRow,
-  TextField,
+  SearchField,
 } from '@/components/ui';
 import { GUTTER, SPACING } from '@/constants/spacing';
 import { moveToFront, type SearchOption, searchOptions } from '@/lib/locations/search';
@@ -51,18 +51,7 @@ export function SearchList<Value extends string | null>({
 
   return (
     <Column fills gap="md" style={styles.container}>
-      <TextField
-        label={searchLabel}
-        isLabelHidden
-        placeholder={searchLabel}
-        autoCapitalize="none"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
-        returnKeyType="search"
-        value={query}
-        onChangeText={setQuery}
-        error={error}
-      />
+      <SearchField label={searchLabel} value={query} onChangeText={setQuery} error={error} />
       {matches.length > 0 ? (
         <Card style={styles.card}>
           <FlatList

@@ -56,7 +56,7 @@ function RenewCodeButton({ isExpired }: { isExpired: boolean }): ReactElement {
       (await askConfirmation({
         title: t('onboarding.invite.renewQuestion'),
         message: t('onboarding.invite.renewWarning'),
-        confirmLabel: t('onboarding.invite.renew'),
+        confirmLabel: t('onboarding.invite.renewConfirm'),
       }));
     if (mayRenew) await request.run(() => account.renewInviteCode());
   }

@@ -36,7 +36,7 @@ export function HouseholdSection(): ReactElement {
         <ListRow
           icon={House}
           title={t('settings.householdTimeZone.title')}
-          value={getTimeZoneLabel(household.timeZone)}
+          value={getTimeZoneLabel(household.timeZone, t)}
           onPress={() => router.navigate('/settings/household-time-zone')}
         />
         {hasPartner ? (

@@ -29,7 +29,7 @@ export function ProfileSection(): ReactElement {
       <ListRow
         icon={Clock}
         title={t('settings.memberTimeZone.title')}
-        value={getTimeZoneLabel(user.timeZone)}
+        value={getTimeZoneLabel(user.timeZone, t)}
         onPress={() => router.navigate('/settings/time-zone')}
       />
     </RowGroup>

@@ -25,7 +25,7 @@ function TimeZoneScreen({ setting, value, onSave }: TimeZoneScreenProps): ReactE
 
   async function changeTimeZone(timeZone: string): Promise<void> {
     if (timeZone === value) return goBack();
-    const city = getTimeZoneLabel(timeZone);
+    const city = getTimeZoneLabel(timeZone, t);
     const isConfirmed = await askConfirmation({
       title: t('settings.timeZoneChange.question', { city }),
       message: t(`settings.${setting}.warning`, { city }),

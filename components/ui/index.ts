@@ -13,6 +13,7 @@ export { Logo } from './Logo';
 export { Notice } from './Notice';
 export { Scrim } from './Overlay';
 export { Screen, useBottomOffset, useTabBarClearance } from './Screen';
+export { SearchField } from './SearchField';
 export { type Option, SegmentedControl } from './SegmentedControl';
 export { OptionRow, SelectRow } from './SelectRow';
 export { Sheet } from './Sheet';

@@ -1,12 +1,12 @@
 import { rawTimeZones } from '@vvo/tzdb';
+import type { TFunction } from 'i18next';
 
-import { memoize } from '@/lib/domain/memoize';
+import { memoizeByIdentity } from '@/lib/domain/memoize';
 
 import { getCountryName } from './countries';
 import { type SearchOption, sortByLabel } from './search';
 
 const UTC = 'UTC';
-const SHOWN_CITY_COUNT = 2;
 
 /** A `group` holds a zone, its legacy names, and its country's zones that keep the same time. */
 function findListedZone(timeZone: string) {
@@ -22,22 +22,20 @@ export function getTimeZoneCountry(timeZone: string): string | null {
   return findListedZone(timeZone)?.countryCode ?? null;
 }
 
-/** Returns "Buenos Aires" for America/Argentina/Buenos_Aires. */
-export function getTimeZoneLabel(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+/** Returns "Buenos Aires" for America/Argentina/Buenos_Aires. Well-known cities are translated. */
+export function getTimeZoneLabel(timeZone: string, t: TFunction): string {
+  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1);
+  return t(`settings.timeZoneCities.${city}`, { defaultValue: city.replaceAll('_', ' ') });
 }
 
-export const listTimeZoneOptions = memoize((language: string): readonly SearchOption[] => {
-  const options = rawTimeZones.map((zone) => {
-    const label = getTimeZoneLabel(zone.name);
-    const country = getCountryName(zone.countryCode, language);
-    const cities = zone.mainCities.slice(0, SHOWN_CITY_COUNT).join(', ');
-    return {
+export const listTimeZoneOptions = memoizeByIdentity(
+  (t: TFunction, language: string): readonly SearchOption[] => {
+    const options = rawTimeZones.map((zone) => ({
       value: zone.name,
-      label,
-      description: cities === label ? country : `${country} · ${cities}`,
+      label: getTimeZoneLabel(zone.name, t),
+      description: getCountryName(zone.countryCode, language),
       keywords: [...zone.group, ...zone.mainCities, zone.countryName, zone.alternativeName],
-    };
-  });
-  return sortByLabel([...options, { value: UTC, label: UTC, keywords: ['GMT'] }]);
-});
+    }));
+    return sortByLabel([...options, { value: UTC, label: UTC, keywords: ['GMT'] }]);
+  },
+);
