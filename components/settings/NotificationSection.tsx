@@ -11,6 +11,7 @@ import { RowGroup, SectionTitle, SelectRow, SwitchRow } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useSaveProfile } from '@/hooks/useSaveProfile';
 import type { NotificationPrefs } from '@/lib/domain/rows';
+import { listReminderOptions } from '@/lib/formatting/describeEvent';
 
 import { QuietHoursRow } from './QuietHoursRow';
 
@@ -21,7 +22,6 @@ const CATEGORIES = [
   { name: 'conflictEmails', icon: Mail },
 ] as const;
 
-const REMINDER_MINUTES = [null, 10, 60, 1440] as const;
 const DEFAULT_QUIET_HOURS = { quietStart: '22:00', quietEnd: '07:00' };
 const NO_QUIET_HOURS = { quietStart: null, quietEnd: null };
 
@@ -54,11 +54,8 @@ export function NotificationSection(): ReactElement {
       <RowGroup>
         <SelectRow
           icon={AlarmClock}
-          title={t('settings.defaultReminder.title')}
-          options={REMINDER_MINUTES.map((value) => ({
-            value,
-            label: t(`settings.defaultReminder.options.${value ?? 'none'}`),
-          }))}
+          title={t('settings.notifications.defaultReminder')}
+          options={listReminderOptions(t)}
           value={defaultReminderMinutes}
           onChange={(value) => saveProfile(() => ({ defaultReminderMinutes: value }))}
         />

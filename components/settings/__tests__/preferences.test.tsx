@@ -74,7 +74,7 @@ describe('notifications', () => {
     const { server } = await renderApp('/settings');
     await pressControl(/^Default reminder/);
 
-    await pressControl('1 h before', 'radio');
+    await pressControl('1 hour before', 'radio');
 
     expect(server.findUser(ANA.id).defaultReminderMinutes).toBe(60);
   });
