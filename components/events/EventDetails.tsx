@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import Baby from 'lucide-react-native/icons/baby';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -8,7 +9,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EditorScreen } from '@/components/forms/EditorScreen';
-import { Card, Column, IconDisc, ListRow, Notice, Row, RowGroup, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  IconDisc,
+  ListRow,
+  Notice,
+  Row,
+  RowGroup,
+  Text,
+} from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { toEventFields } from '@/lib/domain/commands/eventFields';
@@ -26,6 +37,7 @@ import { EventConflictsCard } from './EventConflictsCard';
 /** The view-only form of an event that the partner owns. */
 export function EventDetails({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const { t } = useTranslation();
+  const router = useRouter();
   const view = useHouseholdView();
   const formatter = useFormatter();
   const fields = toEventFields(view, occurrence);
@@ -76,6 +88,11 @@ export function EventDetails({ occurrence }: { occurrence: Occurrence }): ReactE
           <Text selectable>{fields.note}</Text>
         </Card>
       )}
+      <Button
+        variant="secondary"
+        label={t('events.details.openDay')}
+        onPress={() => router.dismissTo(`/day/${fields.startDate}`)}
+      />
     </EditorScreen>
   );
 }

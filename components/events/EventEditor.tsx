@@ -66,8 +66,7 @@ export function EventEditor({ initialFields, occurrence }: EventEditorProps): Re
     }
     const isUnchanged = occurrence !== undefined && !isDirty;
     if (isUnchanged || (await storeEvent({ ...settings, title, note }, occurrence))) {
-      const params = { date: settings.startDate };
-      exitEditor(() => router.dismissTo({ pathname: '/day/[date]', params }));
+      exitEditor(() => router.dismissTo(`/day/${settings.startDate}`));
     }
   }
 

@@ -15,6 +15,12 @@ type Requires = EventSettings['requires'];
 const COUPLE_REQUIREMENTS: Requires[] = ['me', 'partner', 'both', 'either', 'none'];
 const SOLE_MEMBER_REQUIREMENTS: Requires[] = ['me', 'none'];
 
+/** A segment has room for one word. */
+function getFirstName({ displayName }: Member): string {
+  const [firstName = displayName] = displayName.split(' ');
+  return firstName;
+}
+
 interface RequiresFieldProps {
   value: Requires;
   partner: Member | null;
@@ -24,6 +30,7 @@ interface RequiresFieldProps {
 function RequiresField({ value, partner, onChange }: RequiresFieldProps): ReactElement {
   const { t } = useTranslation();
   const requirements = partner ? COUPLE_REQUIREMENTS : SOLE_MEMBER_REQUIREMENTS;
+  const name = partner && getFirstName(partner);
   // Without a partner, "both" and "either" mean the sole member.
   const shownValue = requirements.includes(value) ? value : 'me';
   const hasHint = shownValue === 'either' || shownValue === 'none';
@@ -36,7 +43,7 @@ function RequiresField({ value, partner, onChange }: RequiresFieldProps): ReactE
         label={t('events.requires.label')}
         options={requirements.map((requirement) => ({
           value: requirement,
-          label: t(`events.requires.options.${requirement}`, { name: partner?.displayName }),
+          label: t(`events.requires.options.${requirement}`, { name }),
         }))}
         value={shownValue}
         onChange={onChange}
@@ -55,7 +62,7 @@ interface OwnerFieldProps {
 function OwnerField({ value, partner, isLocked, onChange }: OwnerFieldProps): ReactElement {
   const { t } = useTranslation();
   const { user } = useHouseholdView();
-  const name = partner.displayName;
+  const name = getFirstName(partner);
   const label = t('events.owner.label');
 
   if (isLocked) return <Field label={label} hint={t('events.owner.hints.locked', { name })} />;

@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Chip, Column, Row, Text } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
@@ -45,7 +46,7 @@ export function FreeTimeChips({ change, onSelect }: FreeTimeChipsProps): ReactEl
   return (
     <Column gap="sm">
       <Text variant="label">{t('events.preview.freeTimes')}</Text>
-      <Row wraps gap="xs">
+      <Row wraps style={styles.chips}>
         {suggestions.map((times) => (
           <Chip
             key={`${times.startDate} ${times.startTime}`}
@@ -61,3 +62,7 @@ export function FreeTimeChips({ change, onSelect }: FreeTimeChipsProps): ReactEl
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { gap: 6 },
+});
