@@ -106,3 +106,6 @@ export const PALETTES = { light, dark };
 
 /** The logo's sun and moon, which are the same in both schemes. */
 export const LOGO_COLOURS = { sun: '#D98F32', moon: '#454C86', stars: '#FFF8EC' };
+
+/** A toast stands out from the cards of both schemes. */
+export const TOAST_COLOURS = { fill: '#5A3720', text: '#FFF8EC', action: '#F3D489' };

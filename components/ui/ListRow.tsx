@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   titles: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  value: { flexShrink: 0, maxWidth: '55%', textAlign: 'right' },
 });

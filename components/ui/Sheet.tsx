@@ -56,6 +56,7 @@ export function Sheet({
             marginTop: insets.top + SPACING.xl,
             paddingBottom: insets.bottom + SPACING.lg,
             backgroundColor: palette.background,
+            boxShadow: `0 0 0 1px ${palette.outline}`,
             animationName: SLIDE_UP,
             animationDuration,
             animationTimingFunction: 'ease-out',

@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { Row, Text, Touchable } from '@/components/ui';
-import { PALETTES } from '@/constants/colours';
+import { TOAST_COLOURS } from '@/constants/colours';
 import { GUTTER, MIN_TOUCH_SIZE, RADIUS, SPACING, TAB_BAR_HEIGHT } from '@/constants/spacing';
 import type { ToastOptions } from '@/lib/adapters/types';
 
 const TOAST_DURATION_MS = 6000;
-const { surface, outline, textPrimary, primary } = PALETTES.dark;
 
 export type ToastStore = StoreApi<{ toast: ToastOptions | null }>;
 
@@ -32,7 +31,7 @@ export function ToastHost({ store }: { store: ToastStore }): ReactElement | null
   return (
     <View style={styles.container}>
       <Row role="status" style={styles.toast}>
-        <Text colour={textPrimary} style={styles.text}>
+        <Text colour={TOAST_COLOURS.text} style={styles.text}>
           {text}
         </Text>
         {action && (
@@ -44,7 +43,7 @@ export function ToastHost({ store }: { store: ToastStore }): ReactElement | null
               action.onPress();
             }}
           >
-            <Text variant="bodyStrong" colour={primary}>
+            <Text variant="bodyStrong" colour={TOAST_COLOURS.action}>
               {action.label}
             </Text>
           </Touchable>
@@ -65,10 +64,8 @@ const styles = StyleSheet.create({
   toast: {
     minHeight: 48,
     paddingHorizontal: SPACING.lg,
-    borderWidth: 1,
-    borderColor: outline,
     borderRadius: RADIUS.input,
-    backgroundColor: surface,
+    backgroundColor: TOAST_COLOURS.fill,
     pointerEvents: 'box-none',
   },
   text: { flex: 1, paddingVertical: SPACING.sm, pointerEvents: 'none' },
