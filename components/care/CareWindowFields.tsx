@@ -2,6 +2,7 @@ import Power from 'lucide-react-native/icons/power';
 import type { ReactElement } from 'react';
 import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { DateTimeChip } from '@/components/forms/DateTimeChip';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -77,6 +78,7 @@ export function CareWindowFields({
               label={suggestion.name}
               isSelected={suggestion.name === values.name}
               onPress={() => updateValues(suggestion)}
+              style={entity === 'careNeed' && styles.startingPoint}
             />
           ))}
         </Row>
@@ -146,3 +148,7 @@ export function CareWindowFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  startingPoint: { flexBasis: '40%', flexGrow: 1 },
+});

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import History from 'lucide-react-native/icons/rotate-ccw-clock';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -55,7 +55,7 @@ export function CareWindowSection({ entity, emptyContent }: CareWindowSectionPro
           {current.map(renderRow)}
           {past.length > 0 && (
             <ListRow
-              leading={<IconDisc icon={History} tint="neutral" />}
+              leading={<IconDisc icon={RotateCcwClock} tint="neutral" />}
               title={t(`care.${entity}.past`)}
               value={String(past.length)}
               onPress={() => setIsPastOpen(true)}

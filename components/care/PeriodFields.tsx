@@ -6,6 +6,7 @@ import { Field, ListRow, RowGroup } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { endsOnNextDate } from '@/lib/domain/dates';
 import type { LocalTime } from '@/lib/domain/rows';
+import { getTimeZoneLabel } from '@/lib/locations/timeZones';
 
 interface PeriodFieldsProps {
   start: LocalTime;
@@ -24,7 +25,7 @@ export function PeriodFields({ start, end, onChange, dateRow }: PeriodFieldsProp
       hint={
         timeZone === user.timeZone
           ? undefined
-          : t('care.editor.householdZone', { timeZone: timeZone.replaceAll('_', ' ') })
+          : t('care.editor.householdZone', { timeZone: getTimeZoneLabel(timeZone, t) })
       }
     >
       <RowGroup>

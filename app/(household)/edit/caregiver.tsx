@@ -5,5 +5,6 @@ import { CareWindowEditor } from '@/components/care/CareWindowEditor';
 
 export default function CaregiverRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  return <CareWindowEditor entity="caregiverWindow" savedId={id} />;
+  // No weekday is preselected, because a day left selected by mistake would look covered.
+  return <CareWindowEditor entity="caregiverWindow" savedId={id} presetValues={{ weekdays: [] }} />;
 }
