@@ -1,6 +1,8 @@
 import Constants from 'expo-constants';
 
+import { registerBackgroundTask } from '@/lib/adapters/device/backgroundTask';
 import { createDeviceAdapters } from '@/lib/adapters/device/createDeviceAdapters';
+import { refreshInBackground } from '@/lib/notifications/refreshInBackground';
 
 import { registerApp } from './registerApp';
 
@@ -9,4 +11,5 @@ if (typeof apiBaseUrl !== 'string') {
   throw new Error('extra.apiBaseUrl is missing. Set API_BASE_URL when building the app.');
 }
 
-registerApp(createDeviceAdapters(apiBaseUrl));
+const services = registerApp(createDeviceAdapters(apiBaseUrl));
+registerBackgroundTask(() => refreshInBackground(services));

@@ -1,5 +1,6 @@
 import type { Adapters, Unsubscribe } from '@/lib/adapters/types';
 import { createI18n } from '@/lib/i18n';
+import { createNotificationService } from '@/lib/notifications/createNotificationService';
 import type { EditSource, Services } from '@/lib/services';
 import { createStores } from '@/lib/stores/createStores';
 import { createAccountService } from '@/lib/sync/account';
@@ -14,6 +15,7 @@ export function createServices(adapters: Adapters): Services {
   const context = { adapters, stores, i18n: createI18n(getLanguage({ adapters, stores })) };
   const sessions = createSessionManager(context);
   const refreshLanguage = followLanguage(context, commitEdits);
+  const notifications = createNotificationService(context, commitEdits);
   let preferencesLoad: Promise<void> | undefined;
   let deviceSubscriptions: Unsubscribe[] = [];
 
@@ -30,11 +32,13 @@ export function createServices(adapters: Adapters): Services {
     deviceSubscriptions.forEach((unsubscribe) => unsubscribe());
     deviceSubscriptions = [];
     sessions.updateDeviceState({ isActive: false });
+    notifications.setActive(false);
   }
 
   return {
     ...context,
     account: createAccountService(context, sessions),
+    notifications,
     commitEdits,
     loadHolidays: createHolidayLoader(context, sessions),
     stop,
@@ -55,6 +59,7 @@ export function createServices(adapters: Adapters): Services {
         adapters.subscribeToNetwork((isConnected) => sessions.updateDeviceState({ isConnected })),
         adapters.subscribeToForeground((isActive) => {
           sessions.updateDeviceState({ isActive });
+          notifications.setActive(isActive);
           // Android does not restart the process when the system's language changes.
           refreshLanguage();
         }),

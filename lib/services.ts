@@ -27,12 +27,24 @@ export interface AccountService {
   signOut(): Promise<void>;
 }
 
+/** No method rejects: a failure shows a toast, and the next reconciliation tries again. */
+export interface NotificationService {
+  /** Shows the system's prompt. The answer appears in the `notifications` store. */
+  requestPermission(): Promise<void>;
+  markAlertsRead(): Promise<void>;
+  /** Sends, schedules and cancels now, without waiting for a pause in the edits. */
+  reconcile(): Promise<void>;
+  /** An active app is on screen. Becoming active reads the permission again. */
+  setActive(isActive: boolean): void;
+}
+
 /** What the screens can read and do. */
 export interface Services {
   adapters: Adapters;
   stores: Stores;
   i18n: i18n;
   account: AccountService;
+  notifications: NotificationService;
   /**
    * Stores the edits in the pending queue, updates the view and starts a sync. When the storage
    * write fails it shows a toast and rejects, leaving the view unchanged.

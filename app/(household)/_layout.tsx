@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { FirstSyncScreen } from '@/components/feedback/FirstSyncScreen';
+import { NotificationTapHandler } from '@/components/notifications/NotificationTapHandler';
 import { HouseholdViewContext } from '@/contexts/HouseholdViewContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { usePalette } from '@/contexts/ThemeContext';
@@ -32,6 +33,7 @@ export default function HouseholdLayout(): ReactElement {
           ...(route.name.startsWith('edit/') && EDITOR_OPTIONS),
         })}
       />
+      <NotificationTapHandler />
     </HouseholdViewContext>
   );
 }

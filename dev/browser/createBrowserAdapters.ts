@@ -1,7 +1,5 @@
 import { portableAdapters } from '@/lib/adapters/device/portableAdapters';
-import type { Adapters, TokenStore, Unsubscribe } from '@/lib/adapters/types';
-
-import { createRecordingPushGateway } from '../stand-ins/createRecordingPushGateway';
+import type { Adapters, PushGateway, TokenStore, Unsubscribe } from '@/lib/adapters/types';
 
 import { HtmlDateTimePicker } from './HtmlDateTimePicker';
 import type { ToastStore } from './ToastHost';
@@ -21,12 +19,16 @@ function subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscri
   return () => controller.abort();
 }
 
-export function createBrowserAdapters(apiBaseUrl: string, toastStore: ToastStore): Adapters {
+export function createBrowserAdapters(
+  apiBaseUrl: string,
+  toastStore: ToastStore,
+  pushGateway: PushGateway,
+): Adapters {
   return {
     ...portableAdapters,
     apiBaseUrl,
     tokenStore: localStorageTokenStore,
-    pushGateway: createRecordingPushGateway(),
+    pushGateway,
     dateTimePicker: { presentation: 'inline', Component: HtmlDateTimePicker },
     showToast: (toast) => toastStore.setState({ toast }),
     shareText: async (text) => toastStore.setState({ toast: { text: `Shared: ${text}` } }),

@@ -1,7 +1,8 @@
 import { createId, TIME_ZONE } from '@/dev/factories';
 import type { FakeServer } from '@/dev/fake-server/createFakeServer';
-import type { Adapters, DeviceLocale, PushGateway, ToastOptions } from '@/lib/adapters/types';
+import type { Adapters, DeviceLocale, ToastOptions } from '@/lib/adapters/types';
 
+import { createRecordingPushGateway } from './createRecordingPushGateway';
 import { createFakeNetwork, type FakeNetwork } from './fakeNetwork';
 import type { ManualClock } from './manualClock';
 import { createMemoryStorage, createMemoryTokenStore, type MemoryStorage } from './memoryStorage';
@@ -28,18 +29,6 @@ export interface TestAdapters extends Adapters {
 
 export type AdapterOverrides = Partial<Omit<Adapters, 'storage' | 'clock'>>;
 
-/** A phone on which the user has denied notifications. */
-const DENIED_PUSH_GATEWAY: PushGateway = {
-  register: async () => null,
-  schedule: async () => undefined,
-  cancel: async () => undefined,
-  send: async () => undefined,
-  getPermission: async () => 'denied',
-  listScheduledIds: async () => [],
-  subscribeToTaps: () => () => undefined,
-  openSystemSettings: async () => undefined,
-};
-
 export function createTestAdapters(
   server: FakeServer,
   clock: ManualClock,
@@ -55,7 +44,7 @@ export function createTestAdapters(
     ...network.adapters,
     storage: createMemoryStorage(),
     tokenStore: createMemoryTokenStore(),
-    pushGateway: DENIED_PUSH_GATEWAY,
+    pushGateway: createRecordingPushGateway(clock, 'denied'),
     dateTimePicker: { presentation: 'dialog', Component: () => null },
     clock,
     generateId: createId,

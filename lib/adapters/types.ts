@@ -23,6 +23,7 @@ export interface TokenStore {
   clear(): Promise<void>;
 }
 
+/** `undetermined` means that the system's prompt can still be shown. */
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
 export interface PushPayload {
@@ -36,12 +37,18 @@ export interface PushPayload {
 export interface PushGateway {
   /** Asks for permission. Returns an installation id, or null when permission is denied. */
   register(): Promise<string | null>;
+  /** Replaces a scheduled notification with the same `id`. `at` must be in the future. */
   schedule(id: string, at: Instant, title: string, body: string, date: LocalDate): Promise<void>;
   cancel(id: string): Promise<void>;
   /** Shows a notification at once. */
   send(userId: string, payload: PushPayload): Promise<void>;
-  getPermission(): Promise<NotificationPermission>;
+  /** Cancels every scheduled notification and dismisses those on show. */
+  cancelAll(): Promise<void>;
   listScheduledIds(): Promise<string[]>;
+  getPermission(): Promise<NotificationPermission>;
+  /** Creates or renames the channel that Android's settings list. */
+  setChannelName(name: string): Promise<void>;
+  /** Also reports the tap that launched the app, once. */
   subscribeToTaps(listener: (date: LocalDate) => void): Unsubscribe;
   openSystemSettings(): Promise<void>;
 }

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { NotificationPermission } from '@/lib/adapters/types';
 import type { HouseholdView } from '@/lib/domain/householdView';
-import type { Holiday, Language, User } from '@/lib/domain/rows';
+import type { Holiday, Language, LocalDate, User } from '@/lib/domain/rows';
 import type { Instant } from '@/lib/domain/zones';
 
 export type SessionState =
@@ -36,16 +36,35 @@ export interface SyncStatusState {
   unsentChangeCount: number;
 }
 
+export type PermissionPrompt = 'reminders' | 'conflicts';
+
 /** Settings of this phone, which are stored but not synced. */
 export interface PreferencesState {
   appearance: 'system' | 'light' | 'dark';
   language: 'system' | Language;
   calendarMode: 'month' | 'week';
+  /** The contexts in which the app has already offered to turn notifications on. */
+  answeredPrompts: PermissionPrompt[];
   isSetupDismissed: boolean;
+}
+
+/** One thing that the user is told. Several can share a notification. */
+export interface Alert {
+  category: 'reminders' | 'conflicts' | 'partnerChanges';
+  /** The event's id, the conflict's fingerprint or the partner's id. */
+  refId: string;
+  /** The date of the occurrence, the conflict or the shift. */
+  date: LocalDate;
+  dueAt: Instant;
+  /** Later than `dueAt` when quiet hours delay it. */
+  deliverAt: Instant;
+  /** True once the system or the app's own list has shown it. */
+  isRead: boolean;
 }
 
 export interface NotificationState {
   permission: NotificationPermission;
+  alerts: readonly Alert[];
 }
 
 export interface HolidayQuery {
@@ -85,9 +104,13 @@ export function createStores(): Stores {
       appearance: 'system',
       language: 'system',
       calendarMode: 'month',
+      answeredPrompts: [],
       isSetupDismissed: false,
     })),
-    notifications: createStore<NotificationState>(() => ({ permission: 'undetermined' })),
+    notifications: createStore<NotificationState>(() => ({
+      permission: 'undetermined',
+      alerts: [],
+    })),
     holidays: createStore<HolidayState>(() => ({})),
   };
 }

@@ -12,6 +12,7 @@ const preferencesSchema: Validator<Partial<PreferencesState>> = z
     appearance: z.enum(['system', 'light', 'dark']),
     language: z.enum(['system', 'en', 'es']),
     calendarMode: z.enum(['month', 'week']),
+    answeredPrompts: z.array(z.enum(['reminders', 'conflicts'])),
     isSetupDismissed: z.boolean(),
   })
   .partial();

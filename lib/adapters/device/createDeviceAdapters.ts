@@ -26,7 +26,7 @@ export function createDeviceAdapters(apiBaseUrl: string): Adapters {
     ...portableAdapters,
     apiBaseUrl,
     tokenStore: secureTokenStore,
-    pushGateway: createLocalPushGateway(portableAdapters.generateId),
+    pushGateway: createLocalPushGateway(portableAdapters),
     dateTimePicker: nativeDateTimePicker,
     showToast: showSnackbar,
     async shareText(message) {

@@ -1,0 +1,147 @@
+/** Keeps the phone's notifications in step with the view, one reconciliation at a time. */
+import type { HouseholdView } from '@/lib/domain/householdView';
+import type { Instant } from '@/lib/domain/zones';
+import { createFormatter } from '@/lib/formatting/createFormatter';
+import type { NotificationService, ServiceContext, Services } from '@/lib/services';
+import type { Alert } from '@/lib/stores/createStores';
+import { createMutex } from '@/lib/sync/mutex';
+
+import { isUnread } from './alerts';
+import { createAlertStorage } from './alertStorage';
+import { composeNotifications } from './composeNotifications';
+import { createScheduler } from './createScheduler';
+import { detectAlerts, type ViewUpdate } from './detectAlerts';
+import { createPermissionManager } from './permission';
+import { planAlerts } from './planAlerts';
+
+/** Waiting for a pause in the edits keeps the work off each tap, and makes one batch of them. */
+export const DEBOUNCE_MS = 3000;
+
+export function createNotificationService(
+  context: ServiceContext,
+  commitEdits: Services['commitEdits'],
+): NotificationService {
+  const { adapters, stores, i18n } = context;
+  const { clock, pushGateway } = adapters;
+  const alertStorage = createAlertStorage(context);
+  const { refreshPermission, register } = createPermissionManager(context, commitEdits);
+  const updateSchedule = createScheduler(pushGateway);
+  const runExclusive = createMutex();
+
+  let updates: ViewUpdate[] = [];
+  let cancelTimer: (() => void) | null = null;
+  let isActive = false;
+  let hasCheckedToken = false;
+  let hasReportedFailure = false;
+
+  /** Never rejects. The next reconciliation repairs the schedule, so the user is told only once. */
+  async function runTask(task: () => Promise<unknown>): Promise<void> {
+    try {
+      await runExclusive(task);
+    } catch {
+      if (!hasReportedFailure) adapters.showToast({ text: i18n.t('notifications.failed') });
+      hasReportedFailure = true;
+    }
+  }
+
+  async function deliverAlerts(view: HouseholdView, alerts: Alert[], now: Instant): Promise<void> {
+    const { t, language } = i18n;
+    const { uses24HourClock } = adapters.getDeviceLocale();
+    const formatter = createFormatter({ t, language, uses24HourClock });
+    const notifications = composeNotifications(alerts, { view, t, formatter }, now);
+    await pushGateway.setChannelName(t('notifications.channelName'));
+    for (const { deliverAt, title, body, date } of notifications) {
+      if (deliverAt <= now) await pushGateway.send(view.user.id, { title, body, date });
+    }
+    const laterNotifications = notifications.filter(({ deliverAt }) => deliverAt > now);
+    await updateSchedule(laterNotifications, now);
+  }
+
+  /** Another phone's token is left alone: two phones would overwrite each other's forever. */
+  async function storeMissingToken({ user }: HouseholdView): Promise<void> {
+    if (hasCheckedToken) return;
+    hasCheckedToken = true;
+    if (user.pushToken === null) await register();
+  }
+
+  async function reconcileView(): Promise<void> {
+    const [isGranted, alerts] = await Promise.all([refreshPermission(), alertStorage.load()]);
+    const { view } = stores.replica.getState();
+    if (view === null) return;
+    const now = clock.now();
+    const { delivered, pending } = planAlerts(view, alerts, detectAlerts(updates, now), now);
+    updates = [];
+
+    const markShown = (alert: Alert) =>
+      isGranted && alert.deliverAt <= now ? { ...alert, isRead: true } : alert;
+    try {
+      await (isGranted ? deliverAlerts(view, pending, now) : updateSchedule([], now));
+    } finally {
+      await alertStorage.save([...delivered, ...pending].map(markShown));
+    }
+    if (isGranted && isActive) await storeMissingToken(view);
+  }
+
+  function reconcile(): Promise<void> {
+    cancelTimer?.();
+    cancelTimer = null;
+    return runTask(reconcileView);
+  }
+
+  /** The system suspends timers in the background. */
+  function requestReconciliation(): void {
+    if (stores.replica.getState().view === null) return;
+    cancelTimer?.();
+    if (isActive) cancelTimer = clock.startTimer(() => void reconcile(), DEBOUNCE_MS);
+    else void reconcile();
+  }
+
+  function clearNotifications(): void {
+    cancelTimer?.();
+    cancelTimer = null;
+    hasCheckedToken = false;
+    void runTask(async () => {
+      await Promise.all([pushGateway.cancelAll(), alertStorage.load()]);
+      await alertStorage.save([]);
+    });
+  }
+
+  stores.replica.subscribe(({ view: after, cause }, { view: before }) => {
+    if (before && after && cause !== 'firstPull') {
+      updates.push({ before, after, isPull: cause === 'pull' });
+    } else {
+      updates = [];
+    }
+    if (before && !after) clearNotifications();
+    requestReconciliation();
+  });
+  // A phone that has lost its cache has reminders but no view.
+  stores.session.subscribe(({ status }, previous) => {
+    if (previous.status === 'signedIn' && status === 'signedOut') clearNotifications();
+  });
+  i18n.on('languageChanged', requestReconciliation);
+
+  return {
+    reconcile,
+
+    async requestPermission() {
+      await runTask(register);
+      await reconcile();
+    },
+
+    markAlertsRead: () =>
+      runTask(async () => {
+        const now = clock.now();
+        const alerts = await alertStorage.load();
+        await alertStorage.save(
+          alerts.map((alert) => (isUnread(alert, now) ? { ...alert, isRead: true } : alert)),
+        );
+      }),
+
+    setActive(value) {
+      isActive = value;
+      if (isActive) void runTask(() => Promise.all([refreshPermission(), alertStorage.load()]));
+      if (isActive || cancelTimer) requestReconciliation();
+    },
+  };
+}
