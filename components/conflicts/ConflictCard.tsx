@@ -49,11 +49,11 @@ export const ConflictCard = memo(function ConflictCard({
             </Text>
           </Column>
         </Row>
-        <Row wraps style={styles.members}>
+        <Row wraps gap="xs">
           {members.map(({ member, reason }) => (
-            <Row key={member.id} style={styles.shrink}>
+            <Row key={member.id} style={styles.member}>
               <MemberAvatar member={member} size={20} />
-              <Text variant="secondary" style={styles.shrink}>
+              <Text variant="secondary" style={styles.reason}>
                 {reason}
               </Text>
             </Row>
@@ -68,6 +68,6 @@ export const ConflictCard = memo(function ConflictCard({
 const styles = StyleSheet.create({
   card: { gap: 10, paddingVertical: 14 },
   description: { gap: SPACING.sm },
-  members: { columnGap: SPACING.lg, rowGap: SPACING.xs },
-  shrink: { flexShrink: 1 },
+  member: { flexShrink: 1, paddingRight: SPACING.md },
+  reason: { flexShrink: 1 },
 });

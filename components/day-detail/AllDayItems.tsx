@@ -18,7 +18,7 @@ export const AllDayItems = memo(function AllDayItems({
   const holidayName = useHolidays(date).get(date);
   return (
     <>
-      {holidayName !== undefined && <Notice icon={Star} text={holidayName} />}
+      {holidayName !== undefined && <Notice icon={Star} tint="amber" text={holidayName} />}
       {allDayEvents.length > 0 && <EventRows occurrences={allDayEvents} />}
       {coverage === 'provisional' && <MissingShiftsCard date={date} />}
     </>

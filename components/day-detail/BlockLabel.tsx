@@ -26,14 +26,21 @@ export function BlockLabel({
   const lineCount = Math.floor((blockHeight - VERTICAL_PADDING) / lineHeight);
   if (lineCount < 1) return null;
 
-  const textProps = { colour, numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+  const shownDetails = details.slice(0, lineCount - 1);
+  const textProps = { colour, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
   return (
     <View aria-hidden style={styles.label}>
-      <Text {...textProps} variant="secondaryStrong" style={styles.title}>
+      <Text {...textProps} variant="secondaryStrong" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
-      {details.slice(0, lineCount - 1).map((detail) => (
-        <Text {...textProps} key={detail} variant="caption" style={styles.detail}>
+      {shownDetails.map((detail) => (
+        <Text
+          {...textProps}
+          key={detail}
+          variant="caption"
+          numberOfLines={Math.floor((lineCount - 1) / shownDetails.length)}
+          style={styles.detail}
+        >
           {detail}
         </Text>
       ))}
@@ -46,8 +53,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: 4,
-    paddingLeft: 6,
-    paddingRight: 2,
+    paddingLeft: 5,
+    paddingRight: 1,
     paddingTop: VERTICAL_PADDING,
   },
   title: { maxWidth: '100%', fontSize: 12, lineHeight: LINE_HEIGHT },

@@ -5,23 +5,22 @@ import { usePalette } from '@/contexts/ThemeContext';
 import type { Conflict } from '@/lib/domain/queries/conflicts';
 import type { Block } from '@/lib/domain/queries/timeline';
 
-import { getCornerRadii, getVerticalBounds, MIN_EVENT_HEIGHT } from './timelineGeometry';
+import { getCornerRadii, getVerticalBounds } from './timelineGeometry';
 
 /** Spans the width of its parent. An acknowledged conflict is dashed. */
 export function ConflictOutline({ block }: { block: Block<Conflict> }): ReactElement {
   const { foreground } = usePalette().tints.danger;
-  const { type, isAcknowledged } = block.item;
-  const isGap = type === 'uncovered';
+  const { isAcknowledged } = block.item;
   return (
     <View
       style={[
         styles.outline,
-        getVerticalBounds(block, isGap ? 0 : MIN_EVENT_HEIGHT),
+        getVerticalBounds(block),
         getCornerRadii(block),
         { borderColor: foreground, borderStyle: isAcknowledged ? 'dashed' : 'solid' },
       ]}
     >
-      {isGap && <View style={[styles.tint, { backgroundColor: foreground }]} />}
+      <View style={[styles.tint, { backgroundColor: foreground }]} />
     </View>
   );
 }
@@ -31,7 +30,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: -3,
     right: -3,
-    borderWidth: 1.5,
+    borderWidth: 2,
     overflow: 'hidden',
     pointerEvents: 'none',
   },

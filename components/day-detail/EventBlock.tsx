@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useOpenOccurrence } from '@/hooks/useOpenOccurrence';
 import { useWordingContext } from '@/hooks/useWordingContext';
+import type { Conflict } from '@/lib/domain/queries/conflicts';
 import type { Lane } from '@/lib/domain/queries/lanes';
 import type { Block } from '@/lib/domain/queries/timeline';
 import type { Member } from '@/lib/domain/rows';
@@ -23,21 +24,29 @@ import {
 interface EventBlockProps {
   block: Block<Occurrence> & Lane;
   member: Member;
+  conflicts: readonly Conflict[];
 }
 
-export function EventBlock({ block, member }: EventBlockProps): ReactElement {
+/** An event in conflict is outlined in red, with dashes once that is acknowledged. */
+export function EventBlock({ block, member, conflicts }: EventBlockProps): ReactElement {
   const context = useWordingContext();
   const palette = usePalette();
   const openOccurrence = useOpenOccurrence();
-  const { title } = block.item.event;
+  const { event, date, start } = block.item;
+  const ownConflicts = conflicts.filter(
+    ({ refIds, source }) => refIds.includes(event.id) && source.date === date,
+  );
+  const hasConflict = ownConflicts.length > 0;
+  const isAcknowledged = hasConflict && ownConflicts.every((conflict) => conflict.isAcknowledged);
   const times = describeInterval(block.item, context);
-  const { foreground } = palette.tints[member.colour];
+  const startTime = context.formatter.formatInstant(start, context.view.user.timeZone);
+  const { foreground, fill } = palette.tints[hasConflict ? 'danger' : member.colour];
   const bounds = getVerticalBounds(block, MIN_EVENT_HEIGHT);
   const verticalSlop = Math.max(0, (MIN_TOUCH_SIZE - bounds.height) / 2);
 
   return (
     <Touchable
-      label={[member.displayName, title, times].join(', ')}
+      label={[member.displayName, event.title, times].join(', ')}
       onPress={() => openOccurrence(block.item)}
       hitSlop={{ top: verticalSlop, bottom: verticalSlop }}
       style={[
@@ -45,14 +54,23 @@ export function EventBlock({ block, member }: EventBlockProps): ReactElement {
         bounds,
         getLaneBounds(block),
         getCornerRadii(block),
-        { backgroundColor: palette.surface, borderColor: foreground },
+        { backgroundColor: hasConflict ? fill : palette.surface, borderColor: foreground },
+        hasConflict && styles.conflict,
+        isAcknowledged && styles.acknowledged,
       ]}
     >
-      <BlockLabel title={title} details={[times]} colour={foreground} blockHeight={bounds.height} />
+      <BlockLabel
+        title={event.title}
+        details={[block.laneCount > 1 ? startTime : times]}
+        colour={foreground}
+        blockHeight={bounds.height}
+      />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   block: { position: 'absolute', borderWidth: 1 },
+  conflict: { borderWidth: 2 },
+  acknowledged: { borderStyle: 'dashed' },
 });

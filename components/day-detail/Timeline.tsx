@@ -98,7 +98,13 @@ export function Timeline({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACING.sm, paddingLeft: 0, paddingRight: SPACING.md, paddingBottom: 18 },
+  card: {
+    gap: SPACING.sm,
+    paddingTop: 6,
+    paddingLeft: 0,
+    paddingRight: SPACING.md,
+    paddingBottom: SPACING.lg,
+  },
   headerRow: { flexDirection: 'row' },
   now: { height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   hours: { height: TIMELINE_HEIGHT },

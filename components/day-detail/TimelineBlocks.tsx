@@ -48,9 +48,13 @@ export const TimelineBlocks = memo(function TimelineBlocks({
 }: TimelineBlocksProps): ReactElement {
   const { user } = useHouseholdView();
   const backgroundColor = usePalette().controlFill;
-  const { columns, careBlocks, conflictBlocks } = timeline;
-  const overlapBlocks = conflictBlocks.filter(({ item }) => item.type === 'self_overlap');
-  const householdBlocks = conflictBlocks.filter(({ item }) => item.type !== 'self_overlap');
+  const { columns, careBlocks, conflicts } = timeline;
+  // The block of a timed event shows its own conflicts.
+  const outlineBlocks = timeline.conflictBlocks.filter(
+    ({ item: { source } }) => source.kind === 'careNeed' || source.event.allDay,
+  );
+  const overlapBlocks = outlineBlocks.filter(({ item }) => item.type === 'self_overlap');
+  const householdBlocks = outlineBlocks.filter(({ item }) => item.type !== 'self_overlap');
 
   return (
     <View style={styles.layer}>
@@ -70,7 +74,12 @@ export const TimelineBlocks = memo(function TimelineBlocks({
           <View key={member.id} style={styles.column}>
             {blocks.map(({ item, ...block }, index) =>
               item.kind === 'event' ? (
-                <EventBlock key={index} block={{ ...block, item }} member={member} />
+                <EventBlock
+                  key={index}
+                  block={{ ...block, item }}
+                  member={member}
+                  conflicts={conflicts}
+                />
               ) : (
                 <ShiftBlock
                   key={index}
@@ -97,7 +106,7 @@ export const TimelineBlocks = memo(function TimelineBlocks({
           <CareLabel
             key={index}
             block={block}
-            hasGap={conflictBlocks.some(({ item }) => item.refIds.includes(block.item.row.id))}
+            hasGap={outlineBlocks.some(({ item }) => item.refIds.includes(block.item.row.id))}
           />
         ))}
       </View>

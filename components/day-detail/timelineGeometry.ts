@@ -6,13 +6,14 @@ import { type Block, MIN_EVENT_BLOCK_MINUTES } from '@/lib/domain/queries/timeli
 import type { LocalTime } from '@/lib/domain/rows';
 
 export const PICK_STEP_MINUTES = 15;
-export const LAST_PICKABLE_MINUTE = MINUTES_PER_DAY - PICK_STEP_MINUTES;
+const LAST_PICKABLE_MINUTE = MINUTES_PER_DAY - PICK_STEP_MINUTES;
 
 const POINTS_PER_MINUTE = 22 / 60;
 export const TIMELINE_HEIGHT = MINUTES_PER_DAY * POINTS_PER_MINUTE;
 export const MIN_EVENT_HEIGHT = MIN_EVENT_BLOCK_MINUTES * POINTS_PER_MINUTE;
-export const BLOCK_RADIUS = 8;
 export const COLUMN_GAP = 6;
+const LANE_GAP_PERCENT = 2;
+const BLOCK_RADIUS = 8;
 
 interface VerticalBounds {
   top: number;
@@ -36,7 +37,8 @@ export function getVerticalBounds(block: Block<unknown>, minHeight = 0): Vertica
 }
 
 export function getLaneBounds({ lane, laneCount }: Lane): Pick<ViewStyle, 'left' | 'width'> {
-  return { left: `${(100 * lane) / laneCount}%`, width: `${100 / laneCount}%` };
+  const stride = (100 + LANE_GAP_PERCENT) / laneCount;
+  return { left: `${lane * stride}%`, width: `${stride - LANE_GAP_PERCENT}%` };
 }
 
 /** An edge at which the item continues into another day is square. */
