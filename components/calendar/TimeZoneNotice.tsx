@@ -17,6 +17,6 @@ export function TimeZoneNotice(): ReactElement | null {
   const now = useNow();
   if (getOffset(timeZone, now) === getOffset(deviceTimeZone, now)) return null;
 
-  const city = getTimeZoneLabel(timeZone);
+  const city = getTimeZoneLabel(timeZone, t);
   return <Notice icon={Globe} tint="slate" text={t('calendar.timeZone', { city })} />;
 }
