@@ -16,9 +16,9 @@ import { useSaveEdits } from './useSaveEdits';
 
 /** Each action resolves to false when it is cancelled or fails; the user has then been told. */
 interface PatternActions {
-  apply(application: PatternApplication): Promise<boolean>;
-  save(application: PatternApplication): Promise<boolean>;
-  remove(pattern: Pattern): Promise<boolean>;
+  applyPattern(application: PatternApplication): Promise<boolean>;
+  savePattern(application: PatternApplication): Promise<boolean>;
+  deletePattern(pattern: Pattern): Promise<boolean>;
 }
 
 export function usePatternActions(): PatternActions {
@@ -44,7 +44,7 @@ export function usePatternActions(): PatternActions {
   }
 
   return {
-    async apply(application) {
+    async applyPattern(application) {
       if (!checkCountLimits(application)) return false;
       const preview = previewPattern(view, application);
       const { dayCount, lostManualEditCount, addedConflictCount } = preview;
@@ -55,14 +55,14 @@ export function usePatternActions(): PatternActions {
       });
     },
 
-    async save(application) {
+    async savePattern(application) {
       if (!checkCountLimits(application)) return false;
       return saveEdits((latest) => savePattern(latest, application), {
         undoMessage: t('patterns.saved', { name: application.pattern.name }),
       });
     },
 
-    async remove({ id, name }) {
+    async deletePattern({ id, name }) {
       const isConfirmed = await askConfirmation({
         title: t('patterns.deletion.title', { name }),
         message: t('patterns.deletion.message'),

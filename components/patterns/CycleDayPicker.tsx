@@ -38,12 +38,11 @@ export function CycleDayPicker({
       ? t('patterns.cycleDay.today')
       : t('patterns.cycleDay.date', { date: formatDate(date) });
 
-  function revealSelection(): void {
-    const x = Math.max(0, selectedIndex - VISIBLE_STEPS_BEFORE_SELECTION) * STEP_PITCH;
-    scroller.current?.scrollTo({ x, animated: isAnimated });
-  }
+  const scrollX = Math.max(0, selectedIndex - VISIBLE_STEPS_BEFORE_SELECTION) * STEP_PITCH;
 
-  useEffect(revealSelection, [selectedIndex, isAnimated]);
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: scrollX, animated: isAnimated });
+  }, [scrollX, isAnimated]);
 
   return (
     <Card style={styles.card}>
@@ -52,7 +51,7 @@ export function CycleDayPicker({
         ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={revealSelection}
+        onContentSizeChange={() => scroller.current?.scrollTo({ x: scrollX, animated: false })}
         style={styles.scroller}
       >
         <Row role="radiogroup" aria-label={question} gap="xs" style={styles.steps}>
@@ -63,13 +62,9 @@ export function CycleDayPicker({
               index={index}
               stepType={stepType}
               isSelected={index === selectedIndex}
-              onPress={() => onSelect(index)}
+              isNumbered
+              onPress={onSelect}
               style={styles.step}
-              caption={
-                <Text variant={index === selectedIndex ? 'chip' : 'caption'} isCentred>
-                  {index + 1}
-                </Text>
-              }
             />
           ))}
         </Row>

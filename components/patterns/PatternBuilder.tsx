@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import isDeepEqual from 'fast-deep-equal';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +15,6 @@ import { useEditorExit } from '@/hooks/useEditorExit';
 import { usePatternActions } from '@/hooks/usePatternActions';
 import { usePatternPreview } from '@/hooks/usePatternPreview';
 import type { PatternApplication } from '@/lib/domain/commands/patterns';
-import { listOwnShiftTypes } from '@/lib/domain/queries/shiftTypes';
 import type { LocalDate, Pattern } from '@/lib/domain/rows';
 import { toIsoInstant } from '@/lib/domain/zones';
 import {
@@ -29,11 +28,14 @@ import {
   createPatternSchema,
   findRepeatedPattern,
   getUneditedTemplate,
+  listAvailableTypes,
+  listStepTypes,
   suggestPatternName,
   toPatternApplication,
 } from '@/lib/forms/patternForm';
-import { toPatternTemplate } from '@/lib/forms/patternTemplates';
+import { listPatternTemplates } from '@/lib/forms/patternTemplates';
 
+import { ApplyFooter } from './ApplyFooter';
 import { CycleDayPicker } from './CycleDayPicker';
 import { PatternPreviewCard } from './PatternPreviewCard';
 import { PatternRangeFields } from './PatternRangeFields';
@@ -43,18 +45,28 @@ import { TemplatePicker } from './TemplatePicker';
 
 interface PatternBuilderProps {
   savedPattern?: Pattern;
+  /** The preset that a new pattern starts from. */
+  presetId?: string;
   startDate: LocalDate;
 }
 
-export function PatternBuilder({ savedPattern, startDate }: PatternBuilderProps): ReactElement {
+export function PatternBuilder({
+  savedPattern,
+  presetId,
+  startDate,
+}: PatternBuilderProps): ReactElement {
   const { t } = useTranslation();
   const view = useHouseholdView();
   const { adapters } = useServices();
   const actions = usePatternActions();
 
+  const templates = useMemo(
+    () => listPatternTemplates(t, view, () => adapters.generateId()),
+    [t, view, adapters],
+  );
   const [initialDraft] = useState(() => {
-    const emptyDraft = createPatternDraft(startDate);
-    return savedPattern ? selectTemplate(emptyDraft, toPatternTemplate(savedPattern)) : emptyDraft;
+    const initialTemplate = templates.find(({ id }) => id === (savedPattern?.id ?? presetId));
+    return createPatternDraft(startDate, initialTemplate);
   });
   const [draft, setDraft] = useState(initialDraft);
   const { control, handleSubmit, formState } = useForm({
@@ -65,12 +77,18 @@ export function PatternBuilder({ savedPattern, startDate }: PatternBuilderProps)
   const preview = usePatternPreview(draft);
 
   const { steps, template } = draft;
-  const shiftTypes = [...listOwnShiftTypes(view), ...(template?.newShiftTypes ?? [])];
-  const stepTypes = steps.map((step) => shiftTypes.find(({ id }) => id === step) ?? null);
+  const stepTypes = listStepTypes(view, draft);
   const suggestedName =
     (savedPattern ?? findRepeatedPattern(view, draft, ''))?.name ?? suggestPatternName(t, draft);
 
-  function submitWith(action: (application: PatternApplication) => Promise<boolean>): () => void {
+  const selectCycleDay = useCallback(
+    (index: number) => setDraft((current) => selectStartStep(current, index)),
+    [],
+  );
+
+  function createSubmitHandler(
+    action: (application: PatternApplication) => Promise<boolean>,
+  ): () => void {
     return handleSubmit(async ({ name }) => {
       const { id, createdAt } = savedPattern ??
         findRepeatedPattern(view, draft, name) ?? {
@@ -83,24 +101,23 @@ export function PatternBuilder({ savedPattern, startDate }: PatternBuilderProps)
   }
 
   async function deletePattern(pattern: Pattern): Promise<void> {
-    if (await actions.remove(pattern)) exitEditor();
+    if (await actions.deletePattern(pattern)) exitEditor();
   }
 
   return (
     <EditorScreen
       title={savedPattern?.name ?? t('patterns.builderTitle')}
       footer={
-        <Button
-          size="large"
-          label={preview ? t('patterns.applyTo', { count: preview.dayCount }) : t('patterns.apply')}
-          onPress={submitWith(actions.apply)}
-          isDisabled={!isApplicable(draft)}
-          isBusy={formState.isSubmitting}
+        <ApplyFooter
+          preview={preview}
+          isDisabled={!isApplicable(draft) || formState.isSubmitting}
+          onApply={createSubmitHandler(actions.applyPattern)}
         />
       }
     >
       {!savedPattern && (
         <TemplatePicker
+          templates={templates}
           selectedId={getUneditedTemplate(draft)?.id}
           onSelect={(selected) => setDraft(selectTemplate(draft, selected))}
         />
@@ -108,7 +125,7 @@ export function PatternBuilder({ savedPattern, startDate }: PatternBuilderProps)
       <SequenceEditor
         key={template?.id}
         stepTypes={stepTypes}
-        shiftTypes={shiftTypes}
+        shiftTypes={listAvailableTypes(view, draft)}
         onChange={(changedSteps) => setDraft(changeSteps(draft, changedSteps))}
       >
         {template && !savedPattern && <TemplateHours stepTypes={stepTypes} />}
@@ -118,7 +135,7 @@ export function PatternBuilder({ savedPattern, startDate }: PatternBuilderProps)
           stepTypes={stepTypes}
           date={draft.range.from}
           selectedIndex={draft.startStep}
-          onSelect={(index) => setDraft(selectStartStep(draft, index))}
+          onSelect={selectCycleDay}
         />
       )}
       <PatternRangeFields draft={draft} onChange={setDraft} />
@@ -136,7 +153,7 @@ export function PatternBuilder({ savedPattern, startDate }: PatternBuilderProps)
             variant="secondary"
             icon={Bookmark}
             label={t('patterns.saveOnly')}
-            onPress={submitWith(actions.save)}
+            onPress={createSubmitHandler(actions.savePattern)}
             isDisabled={formState.isSubmitting}
           />
         </>

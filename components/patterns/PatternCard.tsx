@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ShiftTile } from '@/components/schedule/ShiftChip';
-import { Button, Card, Column, Row, Text } from '@/components/ui';
+import { Button, Card, Column, Row, Text, Touchable } from '@/components/ui';
+import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { DAYS_PER_WEEK } from '@/lib/domain/dates';
@@ -12,7 +13,7 @@ import type { Pattern } from '@/lib/domain/rows';
 
 import { gridStyles } from './gridStyles';
 
-/** A saved pattern. Apply opens it in the builder, which also renames and deletes it. */
+/** A saved pattern. The builder that it opens applies, edits and deletes it. */
 export function PatternCard({ pattern }: { pattern: Pattern }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
@@ -20,10 +21,15 @@ export function PatternCard({ pattern }: { pattern: Pattern }): ReactElement {
   const { shiftTypes } = useHouseholdView();
   const { id, name, steps, appliedEndDate } = pattern;
   const stepTypes = steps.map((step) => (step === null ? null : (shiftTypes.get(step) ?? null)));
+  const sequence = stepTypes.map((stepType) => stepType?.name ?? t('common.off')).join(', ');
   const followsWeeks = steps.length % DAYS_PER_WEEK === 0;
   const status = appliedEndDate
     ? t('patterns.list.appliedUntil', { date: formatDate(appliedEndDate, 'dayShortMonthYear') })
     : t('patterns.list.notApplied');
+
+  function openBuilder(): void {
+    router.push({ pathname: '/edit/pattern', params: { id } });
+  }
 
   return (
     <Card>
@@ -37,21 +43,20 @@ export function PatternCard({ pattern }: { pattern: Pattern }): ReactElement {
         <Button
           label={t('patterns.apply')}
           accessibilityLabel={t('patterns.list.apply', { name })}
-          onPress={() => router.push({ pathname: '/edit/pattern', params: { id } })}
+          onPress={openBuilder}
         />
       </Row>
-      <View
-        accessible
-        role="img"
-        aria-label={stepTypes.map((stepType) => stepType?.name ?? t('common.off')).join(', ')}
-        style={gridStyles.grid}
+      <Touchable
+        label={t('patterns.list.edit', { name, sequence })}
+        onPress={openBuilder}
+        style={[gridStyles.grid, styles.sequence]}
       >
         {stepTypes.map((stepType, index) => (
           <View key={index} style={[gridStyles.cell, !followsWeeks && styles.narrowCell]}>
             <ShiftTile shiftType={stepType} style={styles.tile} />
           </View>
         ))}
-      </View>
+      </Touchable>
     </Card>
   );
 }
@@ -59,4 +64,5 @@ export function PatternCard({ pattern }: { pattern: Pattern }): ReactElement {
 const styles = StyleSheet.create({
   narrowCell: { width: '9.99%' },
   tile: { width: '100%', height: 30, borderRadius: 8 },
+  sequence: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
 });

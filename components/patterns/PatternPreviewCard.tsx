@@ -1,13 +1,11 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import Pencil from 'lucide-react-native/icons/pencil';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ShiftChip } from '@/components/schedule/ShiftChip';
 import { Card, Icon, Notice, Row, Text } from '@/components/ui';
-import { CONFLICT_HORIZON_DAYS } from '@/constants/limits';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { usePalette } from '@/contexts/ThemeContext';
@@ -46,10 +44,10 @@ function PreviewDay({
   );
 }
 
-/** What applying would do: its first days, the manual edits it replaces and the conflicts it adds. */
+/** What applying would do: the manual edits that it replaces, and its first days. */
 export function PatternPreviewCard({ preview }: { preview: PatternPreview }): ReactElement {
   const { t } = useTranslation();
-  const { days, lostManualEditCount, addedConflictCount } = preview;
+  const { days, lostManualEditCount } = preview;
   return (
     <>
       {lostManualEditCount > 0 && (
@@ -72,15 +70,6 @@ export function PatternPreviewCard({ preview }: { preview: PatternPreview }): Re
           </Row>
         )}
       </Card>
-      {addedConflictCount > 0 && (
-        <Notice
-          icon={TriangleAlert}
-          text={t('patterns.preview.conflicts', {
-            count: addedConflictCount,
-            dayCount: CONFLICT_HORIZON_DAYS,
-          })}
-        />
-      )}
     </>
   );
 }

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
-import { DateTimeChip } from '@/components/forms/DateTimeChip';
+import { DateTimePrompt } from '@/components/forms/DateTimeChip';
 import { Field, ListRow, RowGroup, SegmentedControl } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
+import { useFormatter } from '@/hooks/useFormatter';
 import type { LocalDate } from '@/lib/domain/rows';
 import { findRangeError, moveStartDate, type PatternDraft } from '@/lib/forms/patternDraft';
 
@@ -13,12 +15,32 @@ interface DateRowProps {
   onChange: (date: LocalDate) => void;
 }
 
-function DateRow(props: DateRowProps): ReactElement {
+function DateRow({ label, value, onChange }: DateRowProps): ReactElement {
+  const { formatDate } = useFormatter();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
-    <ListRow
-      title={props.label}
-      trailing={<DateTimeChip mode="date" dateStyle="weekdayDayMonthYear" {...props} />}
-    />
+    <>
+      <ListRow
+        title={label}
+        value={formatDate(value, 'weekdayDayMonthYear')}
+        onPress={openPicker}
+      />
+      {isOpen && (
+        <DateTimePrompt
+          mode="date"
+          label={label}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
   );
 }
 

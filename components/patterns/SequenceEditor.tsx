@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,6 +35,11 @@ export function SequenceEditor({
   const isAppending = selectedIndex === null;
   const isFull = steps.length >= LIMITS.patternStepCount;
 
+  const toggleSelection = useCallback(
+    (index: number) => setSelectedIndex((current) => (current === index ? null : index)),
+    [],
+  );
+
   function spliceSteps(index: number, ...insertedSteps: Steps): void {
     setSelectedIndex(null);
     onChange([...steps.slice(0, index), ...insertedSteps, ...steps.slice(index + 1)]);
@@ -58,7 +63,7 @@ export function SequenceEditor({
             index={index}
             stepType={stepType}
             isSelected={index === selectedIndex}
-            onPress={() => setSelectedIndex(index === selectedIndex ? null : index)}
+            onPress={toggleSelection}
             style={gridStyles.cell}
           />
         ))}

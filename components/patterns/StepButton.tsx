@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { ShiftTile } from '@/components/schedule/ShiftChip';
-import { Touchable } from '@/components/ui';
+import { Text, Touchable } from '@/components/ui';
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { usePalette } from '@/contexts/ThemeContext';
 import type { StepType } from '@/lib/forms/patternDraft';
@@ -14,35 +14,36 @@ interface StepButtonProps {
   stepType: StepType;
   role: 'checkbox' | 'radio';
   isSelected: boolean;
-  onPress: () => void;
-  style?: StyleProp<ViewStyle>;
-  /** Shown under the tile. */
-  caption?: ReactElement;
+  /** Shows the day's number under the tile. */
+  isNumbered?: boolean;
+  onPress: (index: number) => void;
+  style: StyleProp<ViewStyle>;
 }
 
-/** One day of a sequence, with a ring while it is selected. */
-export function StepButton({
+/** One day of a sequence. It is memoized, so a tap re-renders only the days that it changes. */
+export const StepButton = memo(function StepButton({
   index,
   stepType,
   role,
   isSelected,
+  isNumbered = false,
   onPress,
   style,
-  caption,
 }: StepButtonProps): ReactElement {
   const { t } = useTranslation();
   const borderColor = usePalette().primary;
+  const number = index + 1;
 
   function handlePress(): void {
     playSelectionHaptic();
-    onPress();
+    onPress(index);
   }
 
   return (
     <Touchable
       role={role}
       aria-checked={isSelected}
-      label={t('patterns.step', { number: index + 1, name: stepType?.name ?? t('common.off') })}
+      label={t('patterns.step', { number, name: stepType?.name ?? t('common.off') })}
       onPress={handlePress}
       style={style}
     >
@@ -50,10 +51,14 @@ export function StepButton({
         shiftType={stepType}
         style={[styles.tile, isSelected && { borderWidth: 2, borderColor }]}
       />
-      {caption}
+      {isNumbered && (
+        <Text variant={isSelected ? 'chip' : 'caption'} isCentred>
+          {number}
+        </Text>
+      )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { width: '100%', height: MIN_TOUCH_SIZE },

@@ -1,39 +1,47 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip, Row } from '@/components/ui';
 import { GUTTER } from '@/constants/spacing';
-import { useHouseholdView } from '@/contexts/HouseholdViewContext';
-import { useServices } from '@/contexts/ServicesContext';
 import type { PatternTemplate } from '@/lib/forms/patternDraft';
-import { listPatternTemplates } from '@/lib/forms/patternTemplates';
 
 interface TemplatePickerProps {
+  templates: readonly PatternTemplate[];
   selectedId: string | undefined;
   onSelect: (template: PatternTemplate) => void;
 }
 
-export function TemplatePicker({ selectedId, onSelect }: TemplatePickerProps): ReactElement {
+export function TemplatePicker({
+  templates,
+  selectedId,
+  onSelect,
+}: TemplatePickerProps): ReactElement {
   const { t } = useTranslation();
-  const view = useHouseholdView();
-  const { adapters } = useServices();
-  const templates = useMemo(
-    () => listPatternTemplates(t, view, () => adapters.generateId()),
-    [t, view, adapters],
-  );
+  const scroller = useRef<ScrollView>(null);
+  const [initialId] = useState(selectedId);
+
+  function revealChip({ nativeEvent }: LayoutChangeEvent): void {
+    scroller.current?.scrollTo({ x: nativeEvent.layout.x - GUTTER, animated: false });
+  }
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+    >
       <Row role="radiogroup" aria-label={t('patterns.templates')} style={styles.chips}>
         {templates.map((template) => (
-          <Chip
-            key={template.id}
-            role="radio"
-            label={template.name}
-            isSelected={template.id === selectedId}
-            onPress={() => onSelect(template)}
-          />
+          <View key={template.id} onLayout={template.id === initialId ? revealChip : undefined}>
+            <Chip
+              role="radio"
+              label={template.name}
+              isSelected={template.id === selectedId}
+              onPress={() => onSelect(template)}
+            />
+          </View>
         ))}
       </Row>
     </ScrollView>

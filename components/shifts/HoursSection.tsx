@@ -11,8 +11,8 @@ import { useToday } from '@/hooks/useNow';
 import { addMonths } from '@/lib/domain/dates';
 import { summarizeHours } from '@/lib/domain/queries/hours';
 
+import { EmptySection } from './EmptySection';
 import { HoursCard } from './HoursCard';
-import { EmptySection } from './SectionParts';
 
 export function HoursSection(): ReactElement {
   const { t } = useTranslation();

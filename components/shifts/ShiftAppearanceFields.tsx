@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { type Control, useController, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,9 +16,59 @@ import {
   TextField,
 } from '@/components/ui';
 import { SPACING } from '@/constants/spacing';
+import { usePalette } from '@/contexts/ThemeContext';
 import type { ShiftType } from '@/lib/domain/rows';
 import type { ShiftTypeValues } from '@/lib/forms/shiftTypeForm';
 import { suggestShiftCode } from '@/lib/forms/suggestShiftCode';
+
+interface CodeRowProps {
+  control: Control<ShiftTypeValues>;
+  otherTypes: readonly ShiftType[];
+  onEdit: () => void;
+}
+
+function CodeRow({ control, otherTypes, onEdit }: CodeRowProps): ReactElement {
+  const { t } = useTranslation();
+  const borderColor = usePalette().tints.danger.foreground;
+  const colour = useWatch({ control, name: 'colour' });
+  const { field, fieldState } = useController({ control, name: 'code' });
+  const { ref, value, onChange } = field;
+  const code = value.trim();
+  const typeWithSameCode = otherTypes.find((shiftType) => shiftType.code === code);
+
+  function changeCode(text: string): void {
+    onEdit();
+    onChange(text);
+  }
+
+  return (
+    <>
+      <Row gap="md">
+        <ShiftTile shiftType={{ code, colour }} />
+        <Column fills>
+          <Text variant="bodyStrong">{t('shifts.editor.code')}</Text>
+          <Text variant="secondary">
+            {typeWithSameCode
+              ? t('shifts.editor.codeInUse', { name: typeWithSameCode.name })
+              : t('shifts.editor.codeHint')}
+          </Text>
+        </Column>
+        <TextField
+          ref={ref}
+          label={t('shifts.editor.code')}
+          isLabelHidden
+          value={value}
+          onChangeText={changeCode}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="done"
+          style={[styles.code, fieldState.invalid && { borderColor }]}
+        />
+      </Row>
+      <FieldError message={fieldState.error?.message} />
+    </>
+  );
+}
 
 interface ShiftAppearanceFieldsProps {
   form: UseFormReturn<ShiftTypeValues>;
@@ -28,25 +78,19 @@ interface ShiftAppearanceFieldsProps {
 
 /** The name, code and colour. A new type's code follows its name until the user types one. */
 export function ShiftAppearanceFields({
-  form: { control, setValue },
+  form: { control, setValue, clearErrors },
   otherTypes,
   isNew,
 }: ShiftAppearanceFieldsProps): ReactElement {
   const { t } = useTranslation();
   const [isCodeSuggested, setIsCodeSuggested] = useState(isNew);
   const { field: colour } = useController({ control, name: 'colour' });
-  const { field: code, fieldState } = useController({ control, name: 'code' });
-  const typeWithSameCode = otherTypes.find((shiftType) => shiftType.code === code.value.trim());
 
   function updateSuggestedCode(name: string): void {
     if (!isCodeSuggested) return;
-    const usedCodes = otherTypes.map((shiftType) => shiftType.code);
-    setValue('code', suggestShiftCode(name, usedCodes), { shouldValidate: fieldState.invalid });
-  }
-
-  function changeCode(text: string): void {
-    setIsCodeSuggested(false);
-    code.onChange(text);
+    const usedCodes = otherTypes.map(({ code }) => code);
+    setValue('code', suggestShiftCode(name, usedCodes));
+    clearErrors('code');
   }
 
   return (
@@ -62,29 +106,11 @@ export function ShiftAppearanceFields({
         onChangeText={updateSuggestedCode}
       />
       <Card>
-        <Row gap="md">
-          <ShiftTile shiftType={{ code: code.value.trim(), colour: colour.value }} />
-          <Column fills>
-            <Text variant="bodyStrong">{t('shifts.editor.code')}</Text>
-            <Text variant="secondary">
-              {typeWithSameCode
-                ? t('shifts.editor.codeInUse', { name: typeWithSameCode.name })
-                : t('shifts.editor.codeHint')}
-            </Text>
-          </Column>
-          <TextField
-            ref={code.ref}
-            label={t('shifts.editor.code')}
-            isLabelHidden
-            value={code.value}
-            onChangeText={changeCode}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            returnKeyType="done"
-            style={styles.code}
-          />
-        </Row>
-        <FieldError message={fieldState.error?.message} />
+        <CodeRow
+          control={control}
+          otherTypes={otherTypes}
+          onEdit={() => setIsCodeSuggested(false)}
+        />
         <Divider />
         <ColourPicker value={colour.value} onChange={colour.onChange} />
       </Card>

@@ -9,7 +9,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 import type { ShiftType } from '@/lib/domain/rows';
 import { describeShiftType } from '@/lib/formatting/describeShiftType';
 
-import { EmptySection, NewItemTitle } from './SectionParts';
+import { EmptySection } from './EmptySection';
+import { NewItemTitle } from './NewItemTitle';
 
 export function ShiftTypeSection({
   shiftTypes,
@@ -21,11 +22,7 @@ export function ShiftTypeSection({
   const formatter = useFormatter();
   return (
     <>
-      <NewItemTitle
-        title={t('shifts.types.title')}
-        actionLabel={t('shifts.editor.newTitle')}
-        href="/edit/shift-type"
-      />
+      <NewItemTitle section="shifts.types" href="/edit/shift-type" />
       {shiftTypes.length === 0 ? (
         <EmptySection
           icon={Sunrise}

@@ -22,8 +22,9 @@ import { summarizeHours } from '@/lib/domain/queries/hours';
 import { listOwnPatterns } from '@/lib/domain/queries/patterns';
 import { listOwnShiftTypes } from '@/lib/domain/queries/shiftTypes';
 
+import { EmptySection } from './EmptySection';
 import { HoursSection } from './HoursSection';
-import { EmptySection, NewItemTitle } from './SectionParts';
+import { NewItemTitle } from './NewItemTitle';
 import { ShiftTypeSection } from './ShiftTypeSection';
 
 function ShiftsHeader(): ReactElement {
@@ -84,11 +85,7 @@ export function ShiftsScreen(): ReactElement {
         ListHeaderComponent={
           <Column gap="md">
             <ShiftTypeSection shiftTypes={shiftTypes} />
-            <NewItemTitle
-              title={t('patterns.list.title')}
-              actionLabel={t('patterns.list.new')}
-              href="/edit/pattern"
-            />
+            <NewItemTitle section="patterns.list" href="/edit/pattern" />
           </Column>
         }
         ListEmptyComponent={

@@ -71,11 +71,13 @@ test('a pattern from a preset', async ({ openPhone, captureScreen, t }) => {
   await captureScreen(page, 'patterns-empty');
 
   await page.getByRole('radio', { name: t('patterns.presets.twoTwoTwoFour') }).click();
+  await expect(page.getByText(t('patterns.applyTo', { count: 366 }))).toBeVisible();
   await captureScreen(page, 'patterns-preset');
 
   await page.getByRole('checkbox').nth(2).click();
   await pickDateTime(page, t('common.ends'), addDays(getToday(), -1), t('common.done'));
   await expect(page.getByText(t('patterns.errors.endBeforeStart'))).toBeVisible();
+  await expect(page.getByRole('button', { name: t('patterns.apply'), exact: true })).toBeDisabled();
   await captureScreen(page, 'patterns-selected-day-and-error');
 });
 

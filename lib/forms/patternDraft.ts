@@ -37,8 +37,8 @@ export function getInitialStartDate(shownDate: LocalDate, today: LocalDate): Loc
   return countMonthsBetween(today, shownDate) === 0 ? today : shownDate;
 }
 
-export function createPatternDraft(from: LocalDate): PatternDraft {
-  return {
+export function createPatternDraft(from: LocalDate, template?: PatternTemplate): PatternDraft {
+  const emptyDraft = {
     template: null,
     steps: [],
     startStep: 0,
@@ -46,6 +46,7 @@ export function createPatternDraft(from: LocalDate): PatternDraft {
     range: getDefaultPatternRange(from),
     keepManualEdits: true,
   };
+  return template ? selectTemplate(emptyDraft, template) : emptyDraft;
 }
 
 export function selectTemplate(draft: PatternDraft, template: PatternTemplate): PatternDraft {
@@ -83,9 +84,4 @@ export function findRangeError({ from, to }: DateRange): 'endBeforeStart' | 'ran
 
 export function isApplicable({ steps, range }: PatternDraft): boolean {
   return steps.length > 0 && findRangeError(range) === null;
-}
-
-/** Returns the template's unsaved shift types that the sequence uses. */
-export function listNewShiftTypes({ template, steps }: PatternDraft): Draft<ShiftType>[] {
-  return template?.newShiftTypes.filter(({ id }) => steps.includes(id)) ?? [];
 }

@@ -4,15 +4,16 @@ import { z } from 'zod';
 
 import { LIMITS } from '@/constants/limits';
 import type { PatternApplication } from '@/lib/domain/commands/patterns';
+import type { Draft } from '@/lib/domain/edits';
 import type { HouseholdView } from '@/lib/domain/householdView';
 import { listOwnPatterns } from '@/lib/domain/queries/patterns';
 import { listOwnShiftTypes } from '@/lib/domain/queries/shiftTypes';
-import type { Pattern } from '@/lib/domain/rows';
+import type { Pattern, ShiftType } from '@/lib/domain/rows';
 
-import { listNewShiftTypes, type PatternDraft } from './patternDraft';
+import type { PatternDraft, StepType } from './patternDraft';
 import { createTextSchema } from './textSchema';
 
-export interface PatternValues {
+interface PatternValues {
   /** Empty for the suggested name. */
   name: string;
 }
@@ -48,18 +49,32 @@ export function findRepeatedPattern(
   return matches.find(({ id }) => id === template?.id) ?? matches[0];
 }
 
+/** Returns the viewer's shift types, then the template's unsaved ones. */
+export function listAvailableTypes(
+  view: HouseholdView,
+  { template }: PatternDraft,
+): Draft<ShiftType>[] {
+  const unsavedTypes = template?.newShiftTypes.filter(({ id }) => !view.shiftTypes.has(id)) ?? [];
+  return [...listOwnShiftTypes(view), ...unsavedTypes];
+}
+
 /** A step whose shift type has been deleted since it was added becomes "off". */
+export function listStepTypes(view: HouseholdView, draft: PatternDraft): StepType[] {
+  const shiftTypes = listAvailableTypes(view, draft);
+  return draft.steps.map((step) => shiftTypes.find(({ id }) => id === step) ?? null);
+}
+
 export function toPatternApplication(
   view: HouseholdView,
   draft: PatternDraft,
-  { id, name, createdAt }: PatternIdentity,
+  identity: PatternIdentity,
 ): PatternApplication {
   const { range, startStep, keepManualEdits } = draft;
-  const newShiftTypes = listNewShiftTypes(draft);
-  const shiftTypes = [...listOwnShiftTypes(view), ...newShiftTypes];
-  const steps = draft.steps.map((step) => shiftTypes.find((type) => type.id === step)?.id ?? null);
-  const pattern = { id, name, createdAt, steps };
-  return { pattern, newShiftTypes, range, startStep, keepManualEdits };
+  const steps = listStepTypes(view, draft).map((stepType) => stepType?.id ?? null);
+  const newShiftTypes = listAvailableTypes(view, draft).filter(
+    ({ id }) => steps.includes(id) && !view.shiftTypes.has(id),
+  );
+  return { pattern: { ...identity, steps }, newShiftTypes, range, startStep, keepManualEdits };
 }
 
 export function findCountLimitError(

@@ -11,7 +11,7 @@ import { suggestShiftCode } from './suggestShiftCode';
 
 const REFERENCE_MONDAY = '2024-01-01';
 
-export function toPatternTemplate({ id, name, steps, appliedStartDate }: Pattern): PatternTemplate {
+function toPatternTemplate({ id, name, steps, appliedStartDate }: Pattern): PatternTemplate {
   return { id, name, steps, newShiftTypes: [], cycleStart: appliedStartDate, isCycleFixed: false };
 }
 

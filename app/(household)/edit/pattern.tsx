@@ -11,12 +11,22 @@ import { getInitialStartDate } from '@/lib/forms/patternDraft';
 
 export default function PatternRoute(): ReactElement {
   const today = useToday();
-  const { id, date = today } = useLocalSearchParams<{ id?: string; date?: string }>();
+  const {
+    id,
+    preset,
+    date = today,
+  } = useLocalSearchParams<{ id?: string; preset?: string; date?: string }>();
   const view = useHouseholdView();
   // Read once, so that the builder outlives the deletion of its row.
   const [pattern] = useState(() => listOwnPatterns(view).find((row) => row.id === id));
 
   if ((id !== undefined && !pattern) || !dateSchema.safeParse(date).success)
     return <NotFoundScreen />;
-  return <PatternBuilder savedPattern={pattern} startDate={getInitialStartDate(date, today)} />;
+  return (
+    <PatternBuilder
+      savedPattern={pattern}
+      presetId={preset}
+      startDate={getInitialStartDate(date, today)}
+    />
+  );
 }

@@ -13,7 +13,13 @@ import {
 import { applyEdits } from '../../applyEdits';
 import { createRange, listDates } from '../../dates';
 import { getShiftChip } from '../../queries/month';
-import { applyPattern, getDefaultPatternRange, planExtension, previewPattern } from '../patterns';
+import {
+  applyPattern,
+  getDefaultPatternRange,
+  planExtension,
+  previewPattern,
+  savePattern,
+} from '../patterns';
 
 const SHIFT_TYPES = [ANA_MORNING, ANA_LATE, ANA_NIGHT];
 const RANGE = { from: '2027-03-01', to: '2027-03-08' };
@@ -150,5 +156,26 @@ describe('planExtension', () => {
     const pattern = buildPattern({ appliedStartDate: '2099-01-01', appliedEndDate: '2099-11-30' });
 
     expect(planExtension(pattern).range).toEqual({ from: '2099-12-01', to: '2099-12-31' });
+  });
+});
+
+describe('savePattern', () => {
+  const pattern = buildPattern({
+    steps: [ANA_MORNING.id, null],
+    appliedStartDate: RANGE.from,
+    appliedEndDate: RANGE.to,
+  });
+  const view = buildView({ shiftTypes: SHIFT_TYPES, patterns: [pattern] });
+
+  test('keeps the applied dates of a renamed pattern', () => {
+    const edits = savePattern(view, { pattern: { ...pattern, name: 'Ward' } });
+
+    expect(edits).toMatchObject([{ row: { name: 'Ward', appliedEndDate: RANGE.to } }]);
+  });
+
+  test('clears the applied dates when the steps change', () => {
+    const edits = savePattern(view, { pattern: { ...pattern, steps: [null] } });
+
+    expect(edits).toMatchObject([{ row: { appliedStartDate: null, appliedEndDate: null } }]);
   });
 });
