@@ -1,5 +1,4 @@
 import isDeepEqual from 'fast-deep-equal';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '@/constants/limits';
@@ -11,7 +10,7 @@ import { previewEventConflicts } from '@/lib/domain/commands/eventPreview';
 import { canEditEvent, deleteEvent, type EditScope, saveEvent } from '@/lib/domain/commands/events';
 import type { Edit } from '@/lib/domain/edits';
 import type { HouseholdView } from '@/lib/domain/householdView';
-import type { Occurrence } from '@/lib/domain/rules/occurrences';
+import { getOccurrence, type Occurrence } from '@/lib/domain/rules/occurrences';
 import { extendRepeat } from '@/lib/forms/eventForm';
 
 import { useDialogs } from './useDialogs';
@@ -26,20 +25,19 @@ interface EventActions {
   removeEvent(occurrence: Occurrence): Promise<boolean>;
 }
 
-/** Keeps the dates that the partner has skipped since the editor opened. */
-function refreshExcludedDates(view: HouseholdView, occurrence: Occurrence): Occurrence {
-  const { excludedDates } = view.events.get(occurrence.event.id) ?? occurrence.event;
-  return { ...occurrence, event: { ...occurrence.event, excludedDates } };
+/** Takes in the partner's changes since the editor opened, so that the rest of a series keeps them. */
+function refreshOccurrence(view: HouseholdView, occurrence: Occurrence): Occurrence {
+  const event = view.events.get(occurrence.event.id);
+  return event ? getOccurrence(event, view.household.timeZone, occurrence.date) : occurrence;
 }
 
-export function useEventActions(): EventActions {
+/** `newId` is the id of the row that a save creates. */
+export function useEventActions(newId: string): EventActions {
   const { t } = useTranslation();
   const view = useHouseholdView();
   const { adapters } = useServices();
   const { askChoice } = useDialogs();
   const saveEdits = useSaveEdits();
-  // One id for the life of the editor, so that a repeated save writes the same row.
-  const [newId] = useState(() => adapters.generateId());
 
   async function askScope(
     action: 'save' | 'delete',
@@ -71,25 +69,30 @@ export function useEventActions(): EventActions {
     return false;
   }
 
-  async function storeEvent(fields: EventFields, opened?: Occurrence): Promise<boolean> {
-    const occurrence = opened && refreshExcludedDates(view, opened);
+  async function storeEvent(fields: EventFields, occurrence?: Occurrence): Promise<boolean> {
     const keepsRepeat = isDeepEqual(fields.repeat, occurrence?.event.repeat);
     const scopes = keepsRepeat ? ALL_SCOPES : SERIES_SCOPES;
     const scope = occurrence ? await askScope('save', occurrence, scopes) : 'all';
     if (!scope) return false;
     const change = { fields: extendRepeat(fields), newId, occurrence, scope };
-    const edits = saveEvent(view, change);
-    if (!checkEdits(edits, occurrence)) return false;
-    return saveEdits(edits, { addsConflicts: previewEventConflicts(view, change).length > 0 });
+    if (!checkEdits(saveEvent(view, change), occurrence)) return false;
+    return saveEdits(
+      (latest) =>
+        saveEvent(latest, {
+          ...change,
+          occurrence: occurrence && refreshOccurrence(latest, occurrence),
+        }),
+      { addsConflicts: previewEventConflicts(view, change).length > 0 },
+    );
   }
 
-  async function removeEvent(opened: Occurrence): Promise<boolean> {
-    const occurrence = refreshExcludedDates(view, opened);
+  async function removeEvent(occurrence: Occurrence): Promise<boolean> {
     const scope = await askScope('delete', occurrence, ALL_SCOPES);
-    if (!scope) return false;
-    const edits = deleteEvent(view, occurrence, scope);
-    if (!checkEdits(edits, occurrence)) return false;
-    return saveEdits(edits, { undoMessage: t('events.deleted', { title: opened.event.title }) });
+    if (!scope || !checkEdits(deleteEvent(view, occurrence, scope), occurrence)) return false;
+    return saveEdits(
+      (latest) => deleteEvent(latest, refreshOccurrence(latest, occurrence), scope),
+      { undoMessage: t('events.deleted', { title: occurrence.event.title }) },
+    );
   }
 
   return { storeEvent, removeEvent };

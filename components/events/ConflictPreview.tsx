@@ -5,19 +5,15 @@ import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import type { EventTimes } from '@/lib/domain/commands/eventFields';
 import { previewEventConflicts } from '@/lib/domain/commands/eventPreview';
 import type { EventChange } from '@/lib/domain/commands/events';
-import type { Occurrence } from '@/lib/domain/rules/occurrences';
 import { toLocalDate } from '@/lib/domain/zones';
 import { type EventSettings, extendRepeat } from '@/lib/forms/eventForm';
 
 import { EventConflictsCard } from './EventConflictsCard';
 import { FreeTimeChips } from './FreeTimeChips';
 
-const PREVIEW_EVENT_ID = 'preview';
-
-interface ConflictPreviewProps {
+interface ConflictPreviewProps extends Pick<EventChange, 'newId' | 'occurrence'> {
   /** They must be free of errors. */
   settings: EventSettings;
-  occurrence?: Occurrence;
   onMove: (times: EventTimes) => void;
 }
 
@@ -27,20 +23,21 @@ interface ConflictPreviewProps {
  */
 export function ConflictPreview({
   settings,
+  newId,
   occurrence,
   onMove,
 }: ConflictPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const view = useHouseholdView();
+  const view = useDeferredValue(useHouseholdView());
   const deferredSettings = useDeferredValue(settings);
   const change = useMemo(
     (): EventChange => ({
       fields: extendRepeat({ ...deferredSettings, title: t('events.preview.subject'), note: '' }),
-      newId: PREVIEW_EVENT_ID,
+      newId,
       occurrence,
       scope: 'following',
     }),
-    [deferredSettings, occurrence, t],
+    [deferredSettings, newId, occurrence, t],
   );
   const conflicts = useMemo(() => previewEventConflicts(view, change), [view, change]);
 
@@ -52,7 +49,7 @@ export function ConflictPreview({
 
   return (
     <EventConflictsCard conflicts={conflicts} eventDate={startDate}>
-      {offersFreeTimes && <FreeTimeChips change={change} onSelect={onMove} />}
+      {offersFreeTimes && <FreeTimeChips view={view} change={change} onSelect={onMove} />}
     </EventConflictsCard>
   );
 }

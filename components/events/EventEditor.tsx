@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -38,7 +38,9 @@ export function EventEditor({ initialFields, occurrence }: EventEditorProps): Re
   const router = useRouter();
   const { timeZone } = useHouseholdView().user;
   const { adapters } = useServices();
-  const { storeEvent, removeEvent } = useEventActions();
+  // One id for the life of the editor, so that a repeated save writes the same row.
+  const [newId] = useState(() => adapters.generateId());
+  const { storeEvent, removeEvent } = useEventActions(newId);
 
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createEventSchema(t)),
@@ -92,7 +94,12 @@ export function EventEditor({ initialFields, occurrence }: EventEditorProps): Re
       />
       <EventTimeFields settings={settings} error={errors.times} onChange={changeSettings} />
       {!settingsError && (
-        <ConflictPreview settings={settings} occurrence={occurrence} onMove={changeSettings} />
+        <ConflictPreview
+          settings={settings}
+          newId={newId}
+          occurrence={occurrence}
+          onMove={changeSettings}
+        />
       )}
       <EventPeopleFields
         settings={settings}

@@ -3,26 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Chip, Column, Row, Text } from '@/components/ui';
-import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { EventTimes } from '@/lib/domain/commands/eventFields';
 import { suggestEventTimes } from '@/lib/domain/commands/eventPreview';
 import type { EventChange } from '@/lib/domain/commands/events';
 import { countDaysBetween } from '@/lib/domain/dates';
+import type { HouseholdView } from '@/lib/domain/householdView';
 import { capitalise } from '@/lib/formatting/createFormatter';
 
 /** Within this many days of the event, a weekday names only one date. */
 const UNAMBIGUOUS_WEEKDAY_DAYS = 3;
 
 interface FreeTimeChipsProps {
+  view: HouseholdView;
   change: EventChange;
   onSelect: (times: EventTimes) => void;
 }
 
-export function FreeTimeChips({ change, onSelect }: FreeTimeChipsProps): ReactElement {
+export function FreeTimeChips({ view, change, onSelect }: FreeTimeChipsProps): ReactElement {
   const { t } = useTranslation();
-  const view = useHouseholdView();
   const { clock } = useServices().adapters;
   const { formatDate, formatTime, formatTimeRange } = useFormatter();
   const suggestions = useMemo(

@@ -1,12 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { pressControl, renderApp, waitForSync } from '@/dev/screen-tests/renderApp';
+import { pressControl, renderApp } from '@/dev/screen-tests/renderApp';
+import { typeText } from '@/dev/screen-tests/typeText';
 import type { TestPhone, TestPhoneOptions } from '@/dev/stand-ins/testPhone';
 import type { CalendarEvent } from '@/lib/domain/rows';
-
-export async function typeText(label: string, text: string): Promise<void> {
-  await waitForSync(() => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 /** Opens the editor of a new "Dentist", 10:00–11:00 on Wednesday 2027-03-03. */
 export async function startNewEvent(options?: TestPhoneOptions): Promise<TestPhone> {

@@ -2,10 +2,11 @@ import { screen } from 'expo-router/testing-library';
 
 import { ANA, buildEvent, LUIS, parseEventTimes } from '@/dev/factories';
 import { pickDateTime, pressControl, waitForSync } from '@/dev/screen-tests/renderApp';
+import { typeText } from '@/dev/screen-tests/typeText';
 import type { TestPhone } from '@/dev/stand-ins/testPhone';
 import type { CalendarEvent } from '@/lib/domain/rows';
 
-import { listStoredEvents, openEvent, selectOption, typeText } from './helpers';
+import { listStoredEvents, openEvent, selectOption } from './helpers';
 
 const WEEKLY = { freq: 'weekly', until: null } as const;
 const SECOND_DATE = '2027-03-10';
@@ -142,6 +143,19 @@ describe('a shared event', () => {
 
     expect(listStoredEvents(phone)).toMatchObject([
       { title: 'Braces', excludedDates: [SECOND_DATE] },
+    ]);
+  });
+
+  test("keeps the partner's new title when one occurrence is deleted", async () => {
+    const event = buildEvent({ ownerId: 'shared', repeat: WEEKLY });
+    const phone = await openEvent(event);
+    await pressControl('Delete event');
+    await saveAsPartner(phone, { ...event, title: 'Braces' });
+
+    await pressControl('Only this one');
+
+    expect(listStoredEvents(phone)).toMatchObject([
+      { title: 'Braces', excludedDates: ['2027-03-03'] },
     ]);
   });
 

@@ -6,6 +6,7 @@ import { addDays, type DateRange, DAY_MS, listDates, MINUTE_MS } from '../dates'
 import { createTable, type HouseholdView } from '../householdView';
 import { compareByStart, getDuration, type Interval, overlaps } from '../intervals';
 import { explainConflict, listAddedConflicts, type MemberReasons } from '../queries/conflicts';
+import type { Member } from '../rows';
 import { listBusyPeriods } from '../rules/busyTime';
 import { detectConflicts, type DetectedConflict } from '../rules/detection';
 import { listOccurrences, type Occurrence } from '../rules/occurrences';
@@ -90,9 +91,11 @@ function keepEventsNear(view: HouseholdView, { start, end }: Interval): Househol
 }
 
 function areRequiredMembersFree(view: HouseholdView, fields: EventFields, time: Interval): boolean {
+  const isFree = ({ id }: Member) => listBusyPeriods(view, id, time).length === 0;
+  if (fields.requires === 'either') return view.members.some(isFree);
   return view.members
     .filter(({ id }) => requiresMember({ requires: fields.requires, createdBy: view.user.id }, id))
-    .every(({ id }) => listBusyPeriods(view, id, time).length === 0);
+    .every(isFree);
 }
 
 /**

@@ -97,6 +97,12 @@ describe('suggestEventTimes', () => {
     expect(listSuggestions(buildViewWithShifts([NIGHT_BEFORE], { events }))[0]).toBe('03-03 14:00');
   });
 
+  test('needs only one free member for an event that requires "either"', () => {
+    const view = buildViewWithShifts([NIGHT_BEFORE]);
+
+    expect(listSuggestions(view, MIDNIGHT, { requires: 'either' })).toContain('03-03 09:30');
+  });
+
   test('offers no time in the past', () => {
     const [first] = listSuggestions(buildView(), parseLocal(`${DATE} 19:10`));
 
