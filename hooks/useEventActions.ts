@@ -42,12 +42,15 @@ export function useEventActions(newId: string): EventActions {
   async function askScope(
     action: 'save' | 'delete',
     { event }: Occurrence,
-    scopes: EditScope[],
+    newRepeat = event.repeat,
   ): Promise<EditScope | null> {
     if (event.repeat.freq === 'none') return 'all';
+    const scopes = isDeepEqual(newRepeat, event.repeat) ? ALL_SCOPES : SERIES_SCOPES;
+    // With another frequency, the series starts again at the edited occurrence.
+    const messageKey = newRepeat.freq === event.repeat.freq ? 'message' : 'restartMessage';
     return askChoice({
       title: t(`events.scope.${action}`),
-      message: t('events.scope.message', { title: event.title }),
+      message: t(`events.scope.${messageKey}`, { title: event.title }),
       choices: scopes.map((value) => ({
         value,
         label: t(`events.scope.options.${value}`),
@@ -70,9 +73,7 @@ export function useEventActions(newId: string): EventActions {
   }
 
   async function storeEvent(fields: EventFields, occurrence?: Occurrence): Promise<boolean> {
-    const keepsRepeat = isDeepEqual(fields.repeat, occurrence?.event.repeat);
-    const scopes = keepsRepeat ? ALL_SCOPES : SERIES_SCOPES;
-    const scope = occurrence ? await askScope('save', occurrence, scopes) : 'all';
+    const scope = occurrence ? await askScope('save', occurrence, fields.repeat) : 'all';
     if (!scope) return false;
     const change = { fields: extendRepeat(fields), newId, occurrence, scope };
     if (!checkEdits(saveEvent(view, change), occurrence)) return false;
@@ -87,7 +88,7 @@ export function useEventActions(newId: string): EventActions {
   }
 
   async function removeEvent(occurrence: Occurrence): Promise<boolean> {
-    const scope = await askScope('delete', occurrence, ALL_SCOPES);
+    const scope = await askScope('delete', occurrence);
     if (!scope || !checkEdits(deleteEvent(view, occurrence, scope), occurrence)) return false;
     return saveEdits(
       (latest) => deleteEvent(latest, refreshOccurrence(latest, occurrence), scope),

@@ -106,6 +106,15 @@ describe('a repeating event', () => {
     expect(screen.queryByRole('button', { name: 'Only this one' })).toBeNull();
   });
 
+  test('warns that a new frequency for "All" removes the earlier dates', async () => {
+    await openEvent(buildEvent({ repeat: WEEKLY }), { occurrence: SECOND_DATE });
+    await selectOption('Repeat', 'Every month');
+
+    await pressControl('Save');
+
+    expect(screen.getByText(/“All” also removes its dates before this one/)).toBeOnTheScreen();
+  });
+
   test('keeps its last occurrence when that moves past the end date', async () => {
     const event = buildEvent({ repeat: { freq: 'weekly', until: SECOND_DATE } });
     const phone = await openEvent(event, { occurrence: SECOND_DATE });
