@@ -7,6 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PermissionCard } from '@/components/notifications/PermissionCard';
 import { RowGroup, SectionTitle, SelectRow, SwitchRow } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useSaveProfile } from '@/hooks/useSaveProfile';
@@ -39,6 +40,7 @@ export function NotificationSection(): ReactElement {
   return (
     <>
       <SectionTitle title={t('settings.notifications.title')} />
+      <PermissionCard />
       <RowGroup>
         {CATEGORIES.map(({ name, icon }) => (
           <SwitchRow
