@@ -8,14 +8,17 @@ from core.fields import CodeField, InstantField, TimeZoneField
 from households.models import Household
 
 
-class HouseholdSerializer(serializers.Serializer[Household]):
+class HouseholdColumnsSerializer(serializers.Serializer[Household]):
     id = serializers.UUIDField()
-    memberIds = serializers.SerializerMethodField("get_member_ids")
     timeZone = TimeZoneField(source="time_zone")
     inviteCode = serializers.CharField(source="invite_code")
     inviteExpiresAt = InstantField(source="invite_expires_at")
     createdAt = InstantField(source="created_at")
     updatedAt = InstantField(source="updated_at")
+
+
+class HouseholdSerializer(HouseholdColumnsSerializer):
+    memberIds = serializers.SerializerMethodField("get_member_ids")
 
     def get_member_ids(self, household: Household) -> list[UUID]:
         memberships = sorted(household.memberships.all(), key=lambda membership: membership.index)

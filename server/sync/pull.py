@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Any
 
-from django.db.models import Prefetch, Q, prefetch_related_objects
+from django.db.models import Q
 
 from accounts.models import User
 from accounts.serializers import MemberSerializer, UserSerializer
@@ -10,24 +10,27 @@ from conflicts.serializers import ConflictSerializer
 from core.fields import MIN_INSTANT
 from core.formats import format_instant
 from households.memberships import get_household
-from households.models import Household, Membership
-from households.serializers import HouseholdSerializer
+from households.serializers import HouseholdColumnsSerializer
 from schedules import models, serializers
 from sync.row_reader import RowReader
 
 READER_BY_LIST_NAME = {
-    "shiftTypes": RowReader(models.ShiftType, serializers.ShiftTypeSerializer()),
-    "patterns": RowReader(models.Pattern, serializers.PatternSerializer()),
-    "assignments": RowReader(models.ShiftAssignment, serializers.AssignmentSerializer()),
-    "events": RowReader(models.Event, serializers.EventSerializer()),
-    "careNeeds": RowReader(models.CareNeed, serializers.CareNeedSerializer()),
-    "caregiverWindows": RowReader(models.CaregiverWindow, serializers.CaregiverWindowSerializer()),
-    "conflicts": RowReader(Conflict, ConflictSerializer()),
+    "shiftTypes": RowReader(models.ShiftType.objects.all(), serializers.ShiftTypeSerializer()),
+    "patterns": RowReader(models.Pattern.objects.all(), serializers.PatternSerializer()),
+    "assignments": RowReader(
+        models.ShiftAssignment.objects.all(), serializers.AssignmentSerializer()
+    ),
+    "events": RowReader(models.Event.objects.all(), serializers.EventSerializer()),
+    "careNeeds": RowReader(models.CareNeed.objects.all(), serializers.CareNeedSerializer()),
+    "caregiverWindows": RowReader(
+        models.CaregiverWindow.objects.all(), serializers.CaregiverWindowSerializer()
+    ),
+    "conflicts": RowReader(Conflict.objects.all(), ConflictSerializer()),
 }
+MEMBER_READER = RowReader(User.objects.order_by("membership__index"), MemberSerializer())
 # to_representation keeps no state, so all requests share these and skip building their fields.
 USER_SERIALIZER = UserSerializer()
-MEMBER_SERIALIZER = MemberSerializer()
-HOUSEHOLD_SERIALIZER = HouseholdSerializer()
+HOUSEHOLD_SERIALIZER = HouseholdColumnsSerializer()
 
 
 def pull_changes(*, user: User, since: datetime | None) -> dict[str, Any]:
@@ -52,8 +55,9 @@ def pull_changes(*, user: User, since: datetime | None) -> dict[str, Any]:
         rows = _read_rows(Q(household=household, synced_at__gt=since))
 
     # Read last: a caller who is still a member now was one while the rows were read.
-    members = _load_members(household)
-    if user not in members:
+    members = MEMBER_READER.read_rows(Q(membership__household=household))
+    member_ids = [member["id"] for member in members]
+    if user.id not in member_ids:
         return _build_empty_snapshot(
             USER_SERIALIZER.to_representation(user) | {"householdId": None}
         )
@@ -61,20 +65,14 @@ def pull_changes(*, user: User, since: datetime | None) -> dict[str, Any]:
         "cursor": format_instant(household.synced_at),
         "isSnapshot": is_snapshot,
         "user": USER_SERIALIZER.to_representation(user),
-        "household": HOUSEHOLD_SERIALIZER.to_representation(household),
-        "members": [MEMBER_SERIALIZER.to_representation(member) for member in members],
+        "household": HOUSEHOLD_SERIALIZER.to_representation(household) | {"memberIds": member_ids},
+        "members": members,
         **rows,
     }
 
 
 def _read_rows(condition: Q) -> dict[str, list[dict[str, Any]]]:
     return {name: reader.read_rows(condition) for name, reader in READER_BY_LIST_NAME.items()}
-
-
-def _load_members(household: Household) -> list[User]:
-    memberships = Membership.objects.select_related("user").order_by("index")
-    prefetch_related_objects([household], Prefetch("memberships", memberships))
-    return [membership.user for membership in household.memberships.all()]
 
 
 def _build_empty_snapshot(user: dict[str, Any]) -> dict[str, Any]:

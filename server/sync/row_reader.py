@@ -1,15 +1,17 @@
 from collections.abc import Callable
 from functools import cache
 from typing import Any
+from uuid import UUID
 
-from django.db.models import Model, Q
-from rest_framework.serializers import Field, Serializer
+from django.db.models import Q, QuerySet, TextField
+from django.db.models.functions import Cast
+from rest_framework.serializers import Field, Serializer, UUIDField
 
 from core.fields import InstantField, LocalTimeField
 from core.formats import format_instant, format_time
 from schedules.fields import SHARED_OWNER, EventOwnerField
 
-Formatter = Callable[[Any], Any]
+SerializerField = Field[Any, Any, Any, Any]
 
 
 class RowReader:
@@ -18,9 +20,8 @@ class RowReader:
     The JSON renderer writes ids, dates and lists as they are, so few columns need formatting.
     """
 
-    def __init__(self, model: type[Model], serializer: Serializer[Any]) -> None:
-        self._model = model
-        self._fields: dict[str, Field[Any, Any, Any, Any]] = {}
+    def __init__(self, queryset: QuerySet[Any], serializer: Serializer[Any]) -> None:
+        self._fields: dict[str, SerializerField] = {}
         # The keys that a nested serializer, such as an event's `repeat`, groups under its own.
         self._nested_keys: dict[str, list[str]] = {}
         for key, field in serializer.fields.items():
@@ -29,29 +30,42 @@ class RowReader:
                 self._fields.update(field.fields)
             else:
                 self._fields[key] = field
+        self._queryset = queryset.values_list(*map(_select_column, self._fields.values()))
 
     def read_rows(self, condition: Q) -> list[dict[str, Any]]:
-        columns = [str(field.source) for field in self._fields.values()]
-        tuples = self._model._default_manager.filter(condition).values_list(*columns)
+        tuples = self._queryset.filter(condition)
         rows = [dict(zip(self._fields, values, strict=True)) for values in tuples]
         for key, field in self._fields.items():
-            if formatter := _create_formatter(field):
+            if rows and (formatter := _get_formatter(field)):
+                # Rows share most values: their household, owner, shift type and updatedAt.
+                format_value = cache(formatter)
                 for row in rows:
-                    row[key] = formatter(row[key])
+                    row[key] = format_value(row[key])
         for key, nested_keys in self._nested_keys.items():
             for row in rows:
                 row[key] = {nested_key: row.pop(nested_key) for nested_key in nested_keys}
         return rows
 
 
-def _create_formatter(field: object) -> Formatter | None:
+def _select_column(field: SerializerField) -> str | Cast:
+    """Select a foreign key as text, so that each distinct one is parsed once."""
+    column = str(field.source)
+    return Cast(column, TextField()) if _is_foreign_key(field) else column
+
+
+def _is_foreign_key(field: SerializerField) -> bool:
+    return isinstance(field, UUIDField) and field.source != "id"
+
+
+def _get_formatter(field: SerializerField) -> Callable[[Any], Any] | None:
     match field:
         case InstantField():
-            # The rows of one applied pattern share their updatedAt.
-            return cache(format_instant)
+            return format_instant
         case LocalTimeField():
-            return lambda value: None if value is None else format_time(value)
+            return lambda value: value and format_time(value)
         case EventOwnerField():
-            return lambda owner_id: owner_id or SHARED_OWNER
+            return lambda text: UUID(text) if text else SHARED_OWNER
+        case _ if _is_foreign_key(field):
+            return lambda text: text and UUID(text)
         case _:
             return None

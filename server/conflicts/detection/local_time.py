@@ -1,6 +1,7 @@
 """Conversions between epoch milliseconds and the dates and times of a zone."""
 
 from datetime import UTC, date, datetime, time, timedelta, tzinfo
+from functools import lru_cache
 from typing import NamedTuple
 
 from conflicts.detection.intervals import Interval
@@ -51,6 +52,8 @@ def resolve_local_time(day: date, local_time: time, zone: tzinfo) -> int:
     return to_instant(datetime.combine(day, local_time, zone))
 
 
+# Shifts and windows repeat a few periods over the same dates.
+@lru_cache(maxsize=2**14)
 def resolve_period(day: date, period: Period, zone: tzinfo) -> Interval:
     """Return `period` starting on `day`. A clock change can leave the result empty."""
     end_day = day if period.end > period.start else day + ONE_DAY
