@@ -1,15 +1,17 @@
 import os
 
+import django
 from channels.routing import ProtocolTypeRouter, URLRouter
-from django.core.asgi import get_asgi_application
+
+from core.asgi_handler import ThreadPoolASGIHandler
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 # Loads the app registry, which must precede any import of a consumer.
-http_application = get_asgi_application()
+django.setup(set_prefix=False)
 
 from config.routing import websocket_routes  # noqa: E402
 
 application = ProtocolTypeRouter(
-    {"http": http_application, "websocket": URLRouter(websocket_routes)}
+    {"http": ThreadPoolASGIHandler(), "websocket": URLRouter(websocket_routes)}
 )

@@ -67,12 +67,15 @@ DATABASE_OPTIONS_BY_ENGINE = {
         "timeout": 20,
         "init_command": "PRAGMA journal_mode=WAL",
     },
-    # ASGI runs each request in its own thread, so persistent connections would pile up.
+    # A process has more request threads than PostgreSQL should have connections from it.
     "django.db.backends.postgresql": {"pool": {"max_size": 20}},
 }
 DATABASES["default"].setdefault("OPTIONS", {}).update(
     DATABASE_OPTIONS_BY_ENGINE[DATABASES["default"]["ENGINE"]]
 )
+# Without a pool, each thread keeps its connection.
+if "pool" not in DATABASES["default"]["OPTIONS"]:
+    DATABASES["default"]["CONN_MAX_AGE"] = None
 
 # Without Redis, one ASGI process holds every socket and Celery beat runs each task itself.
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
