@@ -1548,12 +1548,6 @@ components:
         id:
           type: string
           format: uuid
-        memberIds:
-          type: array
-          items:
-            type: string
-            format: uuid
-          readOnly: true
         timeZone:
           type: string
           maxLength: 64
@@ -1568,6 +1562,12 @@ components:
         updatedAt:
           type: string
           format: date-time
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
       required:
       - createdAt
       - id

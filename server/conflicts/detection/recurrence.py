@@ -13,9 +13,9 @@ from conflicts.detection.schedule import Event
 
 def list_occurrences(event: Event, bounds: Interval, household_zone: tzinfo) -> list[Interval]:
     """Return the occurrences of `event` that overlap `bounds`, unclipped."""
-    if event.frequency == "none" and not event.all_day:
-        interval = _get_stored_interval(event)
-        return [interval] if interval.overlaps(bounds) else []
+    stored_interval = Interval(to_instant(event.start), to_instant(event.end))
+    if event.frequency == "none" and not event.all_day and not stored_interval.overlaps(bounds):
+        return []
 
     # An all-day event stores its dates as UTC midnights and occurs in the household's zone.
     stored_zone, zone = (UTC, household_zone) if event.all_day else (event.zone, event.zone)
@@ -25,7 +25,7 @@ def list_occurrences(event: Event, bounds: Interval, household_zone: tzinfo) -> 
 
     def resolve_occurrence(day: date) -> Interval:
         if day == local_start.date() and not event.all_day:
-            return _get_stored_interval(event)
+            return stored_interval
         return Interval(
             resolve_local_time(day, local_start.time(), zone),
             resolve_local_time(day + timedelta(day_count), local_end.time(), zone),
@@ -34,10 +34,6 @@ def list_occurrences(event: Event, bounds: Interval, household_zone: tzinfo) -> 
     start_dates = get_local_date_range(bounds, zone).extend(day_count + 1, 0)
     occurrences = map(resolve_occurrence, _list_start_dates(event, local_start.date(), start_dates))
     return [item for item in occurrences if not item.is_empty() and item.overlaps(bounds)]
-
-
-def _get_stored_interval(event: Event) -> Interval:
-    return Interval(to_instant(event.start), to_instant(event.end))
 
 
 def _list_start_dates(event: Event, first_date: date, dates: DateRange) -> list[date]:

@@ -1,5 +1,6 @@
 """Edges of detection that the shared test vectors leave out."""
 
+from dataclasses import replace
 from datetime import UTC, date, datetime
 
 from conflicts.detection.detect import detect_conflicts
@@ -29,6 +30,13 @@ def test_interval_includes_busy_time_that_starts_long_after_range():
     [conflict] = detect_conflicts(build_schedule("ab", events), FIRST_OF_MARCH)
 
     assert conflict.intervals == [Interval(to_instant(get_noon(1)), to_instant(get_noon(20)))]
+
+
+def test_single_event_on_its_excluded_date_has_no_occurrence():
+    excluded = replace(build_event("me", 1, 2), excluded_dates=frozenset({date(2027, 3, 1)}))
+    events = [build_event("both", 1, 2), excluded]
+
+    assert detect_conflicts(build_schedule("ab", events), FIRST_OF_MARCH) == []
 
 
 def test_household_without_members_has_no_conflicts():

@@ -14,7 +14,9 @@ def handler():
 
 
 async def test_request_body_reaches_view(handler):
-    communicator = HttpCommunicator(handler, "POST", "/auth/request", b'{"email": "x"}', HEADERS)
+    body = b'{"email": "x"}'
+    headers = [*HEADERS, (b"content-length", b"%d" % len(body))]
+    communicator = HttpCommunicator(handler, "POST", "/auth/request", body, headers)
 
     response = await communicator.get_response(TIMEOUT_SECONDS)
 
