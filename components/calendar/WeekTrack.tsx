@@ -16,6 +16,8 @@ const LANE_HEIGHT = 22;
 /** An upper bound on the mean width of a label's characters, in points. */
 const CHARACTER_WIDTH = 7;
 const LABEL_PADDING = 8;
+/** A bar of this length or more has its label at the start, not in the centre. */
+const LONG_BAR_DAY_FRACTION = 0.45;
 
 function getDayFraction({ startMinute, endMinute }: Block<unknown>): number {
   return (endMinute - startMinute) / MINUTES_PER_DAY;
@@ -97,11 +99,13 @@ function BusyBar({ block, member, trackWidth }: BusyBarProps): ReactElement {
   }
 
   if (item.kind === 'work') {
+    const isLong = getDayFraction(block) >= LONG_BAR_DAY_FRACTION;
     return (
       <View
         style={[
           barStyle,
           styles.work,
+          isLong && styles.long,
           { backgroundColor: fill, borderColor: memberTint.foreground },
         ]}
       >
@@ -123,7 +127,8 @@ const styles = StyleSheet.create({
   lane: { height: LANE_HEIGHT },
   block: { position: 'absolute', top: 0, bottom: 0, borderRadius: RADIUS.chip },
   bar: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  work: { alignItems: 'flex-start', paddingLeft: 4, borderLeftWidth: 3 },
+  work: { borderLeftWidth: 3 },
+  long: { alignItems: 'flex-start', paddingLeft: 5 },
   event: { top: 2, bottom: 2, minWidth: 6, borderWidth: 1.5 },
   // Stays below the label of the bar that it overlaps.
   overlapping: { top: LANE_HEIGHT - 5, bottom: -1, borderWidth: 3 },

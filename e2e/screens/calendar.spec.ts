@@ -22,6 +22,8 @@ test('the month and the week', async ({ openPhone, captureScreen, t }) => {
   const { ana } = await createDemoHousehold();
   const page = await openPhone(ana, `/?date=${getDateNextWeek(WEEKDAY.wednesday)}`);
   await expect(page.getByRole('radio', { name: t('calendar.modes.month') })).toBeChecked();
+  // The holidays load after the grid, and not every month has one to wait for.
+  await page.waitForLoadState('networkidle');
   await captureScreen(page, 'calendar-month');
 
   const addButton = page.getByRole('button', { name: t('common.add'), exact: true });

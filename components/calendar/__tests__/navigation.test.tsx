@@ -69,6 +69,14 @@ describe('the month view', () => {
     expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 
+  test("starts its columns on the device's first weekday", async () => {
+    await renderApp('/', { adapters: buildDeviceAdapters({ firstWeekday: 7 }) });
+
+    const headings = screen.getAllByText(/^(Sun|Mon|Sat)$/, { includeHiddenElements: true });
+
+    expect(headings.map(({ props }) => props.children)).toEqual(['Sun', 'Mon', 'Sat']);
+  });
+
   test('shows the current month for an invalid date param', async () => {
     await renderApp('/?date=2027-02-30');
 
@@ -99,6 +107,14 @@ describe('the week view', () => {
     await pressControl('Next week');
 
     expect(getHeading('8–14 March')).toBeOnTheScreen();
+  });
+
+  test("labels its axis on the device's 12-hour clock", async () => {
+    await renderApp('/', { adapters: buildDeviceAdapters({ uses24HourClock: false }) });
+
+    await pressControl('Week', 'radio');
+
+    expect(screen.getByText('6 PM', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   test('is stored as the preferred mode', async () => {
