@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,10 +16,10 @@ import {
 import { GUTTER, SPACING } from '@/constants/spacing';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useStartSharedEvent } from '@/hooks/useStartSharedEvent';
 import { countMonthsBetween, MINUTE_MS } from '@/lib/domain/dates';
 import { getDuration } from '@/lib/domain/intervals';
 import type { FreeStretch, SharedAvailability } from '@/lib/domain/queries/sharedAvailability';
-import { toLocalTime } from '@/lib/domain/zones';
 
 import { SharedDaysOff } from './SharedDaysOff';
 
@@ -77,22 +76,16 @@ export function AvailabilityList({
 
 function StretchCard({ stretch }: { stretch: FreeStretch }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
+  const startSharedEvent = useStartSharedEvent();
   const { formatDate, formatDuration, formatInterval } = useFormatter();
   const { timeZone } = useHouseholdView().user;
-  const { date, start, end } = stretch;
+  const { date } = stretch;
   const times = formatInterval(stretch, timeZone);
-
-  function startEvent(): void {
-    const time = toLocalTime(start, timeZone);
-    const endTime = toLocalTime(end, timeZone);
-    router.push({ pathname: '/edit/event', params: { date, time, endTime, shared: '1' } });
-  }
 
   return (
     <Touchable
       label={t('together.stretches.plan', { date: formatDate(date, 'spoken'), times })}
-      onPress={startEvent}
+      onPress={() => startSharedEvent(date, stretch)}
     >
       <Card style={styles.stretch}>
         <DateStack date={date} />

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,22 +15,27 @@ import {
   Touchable,
 } from '@/components/ui';
 import { GUTTER, SPACING } from '@/constants/spacing';
+import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useToday } from '@/hooks/useNow';
+import { useNow, useToday } from '@/hooks/useNow';
+import { useStartSharedEvent } from '@/hooks/useStartSharedEvent';
 import { countDaysBetween } from '@/lib/domain/dates';
+import { findDayOffStretch } from '@/lib/domain/queries/sharedAvailability';
 import type { LocalDate } from '@/lib/domain/rows';
 import { capitalise } from '@/lib/formatting/createFormatter';
 
 /** The next whole day that both members have off, then the later ones. */
 export function SharedDaysOff({ dates }: { dates: LocalDate[] }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
+  const view = useHouseholdView();
+  const startSharedEvent = useStartSharedEvent();
+  const now = useNow();
   const today = useToday();
   const { formatDate } = useFormatter();
   const [nextDate, ...laterDates] = dates;
 
   function startEvent(date: LocalDate): void {
-    router.push({ pathname: '/edit/event', params: { date, allDay: '1', shared: '1' } });
+    startSharedEvent(date, findDayOffStretch(view, date, now));
   }
 
   function renderDate({ item: date }: { item: LocalDate }): ReactElement {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
 
-import { ANA, ANA_MORNING, buildAssignment, buildShift, LUIS } from '@/dev/factories';
+import { ANA, ANA_MORNING, buildAssignment, buildEvent, buildShift, LUIS } from '@/dev/factories';
 import { pressControl, renderApp } from '@/dev/screen-tests/renderApp';
 
 /** Ana works on 1 March, and both are off on the two dates after it. */
@@ -38,6 +38,15 @@ test.each([
 
   expect(routerScreen).toHavePathname('/edit/event');
   expect(routerScreen).toHaveSearchParams({ ...expectedParams, shared: '1' });
+});
+
+test('a day off that has an event starts a shared event in its longest free stretch', async () => {
+  await renderApp('/together', { rows: { ...rows, events: [buildEvent()] } });
+
+  await pressControl('Plan something on Wednesday 3 March 2027');
+
+  const expectedParams = { date: '2027-03-03', time: '11:00', endTime: '23:00', shared: '1' };
+  expect(routerScreen).toHaveSearchParams(expectedParams);
 });
 
 test('a notice says that days without shifts are left out', async () => {

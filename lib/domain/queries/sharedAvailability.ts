@@ -5,7 +5,7 @@ import type { LocalDate, Member } from '../rows';
 import { hasWorkingShift, listMembersWithMissingShifts } from '../rules/assignments';
 import { listBusyPeriods } from '../rules/busyTime';
 import { listShiftSegments } from '../rules/shifts';
-import { getPeriodInterval, type Instant, toLocalDate } from '../zones';
+import { getDayInterval, getPeriodInterval, type Instant, toLocalDate } from '../zones';
 
 const HORIZON_DAYS = 60;
 const DAYTIME = { start: '08:00', end: '23:00' };
@@ -51,6 +51,23 @@ export function isSharedDayOff(view: HouseholdView, date: LocalDate, now: Instan
     listMembersWithMissingShifts(view, date).length === 0 &&
     listFreeStretches(view, date, now).length > 0
   );
+}
+
+/**
+ * Returns the longest free stretch of the shared day off `date`, or null when nobody is busy at any
+ * time of it, so that an all-day event fits.
+ */
+export function findDayOffStretch(
+  view: HouseholdView,
+  date: LocalDate,
+  now: Instant,
+): FreeStretch | null {
+  const day = getDayInterval(date, view.household.timeZone);
+  if (view.members.every(({ id }) => listBusyPeriods(view, id, day).length === 0)) return null;
+  const [longest = null] = listFreeStretches(view, date, now).sort(
+    (first, second) => getDuration(second) - getDuration(first),
+  );
+  return longest;
 }
 
 /** Returns when every member is free in the 60 days from `now`. */
