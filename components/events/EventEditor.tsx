@@ -12,6 +12,7 @@ import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useEditorExit } from '@/hooks/useEditorExit';
 import { useEventActions } from '@/hooks/useEventActions';
+import { useReminderPermissionDialog } from '@/hooks/useNotificationPermission';
 import type { EventFields } from '@/lib/domain/commands/eventFields';
 import type { Occurrence } from '@/lib/domain/rules/occurrences';
 import {
@@ -21,6 +22,7 @@ import {
   findEventErrors,
   toEventValues,
 } from '@/lib/forms/eventForm';
+import { previewReminder } from '@/lib/notifications/previewReminder';
 
 import { ConflictPreview } from './ConflictPreview';
 import { EventOptionFields } from './EventOptionFields';
@@ -36,11 +38,12 @@ interface EventEditorProps {
 export function EventEditor({ initialFields, occurrence }: EventEditorProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { timeZone } = useHouseholdView().user;
+  const view = useHouseholdView();
   const { adapters } = useServices();
   // One id for the life of the editor, so that a repeated save writes the same row.
   const [newId] = useState(() => adapters.generateId());
   const { storeEvent, removeEvent } = useEventActions(newId);
+  const offerReminderPermission = useReminderPermissionDialog();
 
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createEventSchema(t)),
@@ -53,7 +56,7 @@ export function EventEditor({ initialFields, occurrence }: EventEditorProps): Re
     control,
     name: 'settings',
   }).field;
-  const errors = findEventErrors(t, settings, timeZone, occurrence?.event.repeat);
+  const errors = findEventErrors(t, settings, view.user.timeZone, occurrence?.event.repeat);
   const settingsError = errors.times ?? errors.repeat;
 
   function changeSettings(changes: Partial<EventSettings>): void {
@@ -69,6 +72,7 @@ export function EventEditor({ initialFields, occurrence }: EventEditorProps): Re
     const isUnchanged = occurrence !== undefined && !isDirty;
     if (isUnchanged || (await storeEvent({ ...settings, title, note }, occurrence))) {
       exitEditor(() => router.dismissTo(`/day/${settings.startDate}`));
+      if (previewReminder(view, settings)) void offerReminderPermission();
     }
   }
 
@@ -109,6 +113,7 @@ export function EventEditor({ initialFields, occurrence }: EventEditorProps): Re
       <EventOptionFields
         control={control}
         settings={settings}
+        areSettingsValid={!settingsError}
         hasSavedNote={initialFields.note !== ''}
         repeatError={errors.repeat}
         onChange={changeSettings}

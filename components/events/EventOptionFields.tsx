@@ -7,6 +7,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/forms/FormTextField';
+import { ReminderNotice } from '@/components/notifications/ReminderNotice';
 import { Field, ListRow, RowGroup, SelectRow, SwitchRow } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { listReminderOptions } from '@/lib/formatting/describeEvent';
@@ -19,6 +20,7 @@ const FREQUENCIES = ['none', 'daily', 'weekly', 'monthly'] as const;
 interface EventOptionFieldsProps {
   control: Control<EventValues>;
   settings: EventSettings;
+  areSettingsValid: boolean;
   hasSavedNote: boolean;
   repeatError?: string;
   onChange: (changes: Partial<EventSettings>) => void;
@@ -28,6 +30,7 @@ interface EventOptionFieldsProps {
 export function EventOptionFields({
   control,
   settings,
+  areSettingsValid,
   hasSavedNote,
   repeatError,
   onChange,
@@ -85,6 +88,7 @@ export function EventOptionFields({
             />
           )}
         </RowGroup>
+        {areSettingsValid && <ReminderNotice settings={settings} />}
       </Field>
       {isNoteOpen && (
         <FormTextField

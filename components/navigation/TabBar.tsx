@@ -15,6 +15,7 @@ import { Icon, Scrim, Touchable, useBottomOffset } from '@/components/ui';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TAB_BAR_HEIGHT } from '@/constants/spacing';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useMotionDuration } from '@/hooks/useMotionDuration';
+import { useUnreadNotifications } from '@/hooks/useUnreadNotifications';
 import { useUpcomingConflicts } from '@/hooks/useUpcomingConflicts';
 import { playSelectionHaptic } from '@/lib/haptics';
 
@@ -39,6 +40,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const openConflictCount = useUpcomingConflicts().filter(
     (conflict) => !conflict.isAcknowledged,
   ).length;
+  const unreadCount = useUnreadNotifications().length;
+  const counts = {
+    index: unreadCount,
+    conflicts: openConflictCount,
+    shifts: 0,
+    care: 0,
+    settings: 0,
+  };
 
   function selectTab(name: string): void {
     playSelectionHaptic();
@@ -64,16 +73,16 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
           <View role="tablist" style={styles.tabs}>
             {TABS.map(({ name, icon }) => {
               const title = t(`common.tabs.${name}`);
-              const count = name === 'conflicts' ? openConflictCount : 0;
+              const count = counts[name];
+              const countKey =
+                name === 'index' ? 'notifications.unread.tab' : 'common.tabs.withOpenCount';
               return (
                 <TabButton
                   key={name}
                   icon={icon}
                   title={title}
                   count={count}
-                  accessibilityLabel={
-                    count > 0 ? t('common.tabs.withOpenCount', { title, count }) : title
-                  }
+                  accessibilityLabel={count > 0 ? t(countKey, { title, count }) : title}
                   isSelected={state.routes[state.index]?.name === name}
                   onPress={() => selectTab(name)}
                 />

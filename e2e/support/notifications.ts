@@ -1,0 +1,21 @@
+import type { Locator, Page } from '@playwright/test';
+
+import type { NotificationPermission } from '@/lib/adapters/types';
+
+/** Changes the permission as the system's settings would, and launches the app again. */
+export async function setPermission(page: Page, permission: NotificationPermission): Promise<void> {
+  await page.waitForFunction(() => window.pushGateway);
+  await page.evaluate(
+    (value) => window.pushGateway.recording.setState({ permission: value }),
+    permission,
+  );
+  await page.reload();
+}
+
+export function readRecording(page: Page) {
+  return page.evaluate(() => window.pushGateway.recording.getState());
+}
+
+export function getBanner(page: Page, title: string): Locator {
+  return page.getByRole('alert').getByRole('button', { name: title });
+}
