@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from datetime import date
 
 from conflicts.affected_dates import AffectedDates
-from conflicts.detection.local_time import DateRange, get_local_date, resolve_date_range
+from conflicts.detection.local_time import DateRange, get_local_date_range, resolve_date_range
 from conflicts.detection.recurrence import list_occurrences
 from conflicts.detection.schedule import Schedule
 from conflicts.models import Conflict
@@ -34,11 +34,10 @@ def add_occurrence_starts(schedule: Schedule, dates: set[date], today: date) -> 
     extended_dates = set(dates)
     for event in schedule.events:
         if event.requires in ("both", "either"):
-            for start, end in list_occurrences(event, bounds, schedule.zone):
-                first = get_local_date(start, schedule.zone)
-                last = get_local_date(end - 1, schedule.zone)
-                if overlap := dates.intersection(DateRange(first, last).list_dates()):
-                    extended_dates.update(DateRange(first, max(overlap)).list_dates())
+            for occurrence in list_occurrences(event, bounds, schedule.zone):
+                span = get_local_date_range(occurrence, schedule.zone)
+                if overlap := dates.intersection(span.list_dates()):
+                    extended_dates.update(DateRange(span.first, max(overlap)).list_dates())
     return _drop_distant_dates(extended_dates, today)
 
 

@@ -25,7 +25,8 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
     The first message must be `{"token": ...}`: a token in the URL would end up in access logs.
     """
 
-    is_authenticated = False
+    expects_token = True
+    is_subscribed = False
 
     async def connect(self) -> None:
         await self.accept()
@@ -37,47 +38,46 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
     async def receive(
         self, text_data: str | None = None, bytes_data: bytes | None = None, **kwargs: Any
     ) -> None:
-        if self.timeout_task.cancelling() or self.timeout_task.done():
-            return
-        self.timeout_task.cancel()
-        token = _parse_token(text_data)
-        try:
-            groups = await _list_groups(token)
-            # The base class discards `groups` on disconnect.
-            self.groups = groups
-            for group in groups:
-                await self.channel_layer.group_add(group, self.channel_name)
-            # A departure before the subscription sent its message to nobody.
-            is_member = bool(groups) and groups == await _list_groups(token)
-        except AuthenticationFailed:
-            await self._end_session(CLOSE_UNAUTHORIZED)
-            return
-        if not is_member:
-            await self._end_session(CLOSE_NOT_A_MEMBER)
-            return
-        self.is_authenticated = True
-        # So did a write between the phone's last pull and the subscription.
-        await self.household_changed({})
+        if self.expects_token:
+            self.expects_token = False
+            self.timeout_task.cancel()
+            try:
+                await self._subscribe(_parse_token(text_data))
+            except AuthenticationFailed:
+                await self._end_session(CLOSE_UNAUTHORIZED)
 
     async def household_changed(self, message: dict[str, str]) -> None:
-        if self.is_authenticated:
+        if self.is_subscribed:
             await self.send_json({"type": "changed"})
 
     async def member_left(self, message: dict[str, str]) -> None:
-        if self.is_authenticated:
+        if self.is_subscribed:
             await self._end_session(CLOSE_NOT_A_MEMBER)
 
     async def session_revoked(self, message: dict[str, str]) -> None:
-        if self.is_authenticated:
+        if self.is_subscribed:
             await self._end_session(CLOSE_UNAUTHORIZED)
 
+    async def _subscribe(self, token: str) -> None:
+        # The base class discards `groups` on disconnect.
+        self.groups = groups = await _list_groups(token)
+        for group in groups:
+            await self.channel_layer.group_add(group, self.channel_name)
+        # Messages sent before the subscription reached nobody. So check the membership again,
+        # and have the phone pull once.
+        if groups and groups == await _list_groups(token):
+            self.is_subscribed = True
+            await self.household_changed({})
+        else:
+            await self._end_session(CLOSE_NOT_A_MEMBER)
+
     async def _end_session(self, code: int) -> None:
-        self.is_authenticated = False
+        self.expects_token = self.is_subscribed = False
         await self.close(code)
 
     async def _close_after_timeout(self) -> None:
         await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
-        await self.close(CLOSE_TIMEOUT)
+        await self._end_session(CLOSE_TIMEOUT)
 
 
 def _parse_token(text: str | None) -> str:
