@@ -1,5 +1,11 @@
 import { portableAdapters } from '@/lib/adapters/device/portableAdapters';
-import type { Adapters, PushGateway, TokenStore, Unsubscribe } from '@/lib/adapters/types';
+import type {
+  Adapters,
+  DeviceLocale,
+  PushGateway,
+  TokenStore,
+  Unsubscribe,
+} from '@/lib/adapters/types';
 
 import { HtmlDateTimePicker } from './HtmlDateTimePicker';
 import type { ToastStore } from './ToastHost';
@@ -19,6 +25,15 @@ function subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscri
   return () => controller.abort();
 }
 
+/** In a browser, expo-localization reports neither the clock format nor the first weekday. */
+function getDeviceLocale(): DeviceLocale {
+  const locale = portableAdapters.getDeviceLocale();
+  const { hour12 } = new Intl.DateTimeFormat(locale.languageTag, {
+    hour: 'numeric',
+  }).resolvedOptions();
+  return { ...locale, uses24HourClock: !hour12, firstWeekday: locale.regionCode === 'US' ? 7 : 1 };
+}
+
 export function createBrowserAdapters(
   apiBaseUrl: string,
   toastStore: ToastStore,
@@ -29,6 +44,7 @@ export function createBrowserAdapters(
     apiBaseUrl,
     tokenStore: localStorageTokenStore,
     pushGateway,
+    getDeviceLocale,
     dateTimePicker: { presentation: 'inline', Component: HtmlDateTimePicker },
     showToast: (toast) => toastStore.setState({ toast }),
     shareText: async (text) => toastStore.setState({ toast: { text: `Shared: ${text}` } }),
