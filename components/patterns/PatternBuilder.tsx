@@ -127,9 +127,8 @@ export function PatternBuilder({
         stepTypes={stepTypes}
         shiftTypes={listAvailableTypes(view, draft)}
         onChange={(changedSteps) => setDraft(changeSteps(draft, changedSteps))}
-      >
-        {template && !savedPattern && <TemplateHours stepTypes={stepTypes} />}
-      </SequenceEditor>
+        canCreateType={!template}
+      />
       {steps.length > 1 && (
         <CycleDayPicker
           stepTypes={stepTypes}
@@ -138,6 +137,7 @@ export function PatternBuilder({
           onSelect={selectCycleDay}
         />
       )}
+      {template && !savedPattern && <TemplateHours stepTypes={stepTypes} />}
       <PatternRangeFields draft={draft} onChange={setDraft} />
       {preview && <PatternPreviewCard preview={preview} />}
       {steps.length > 0 && (

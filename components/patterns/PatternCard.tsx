@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ShiftTile } from '@/components/schedule/ShiftChip';
 import { Button, Card, Column, Row, Text, Touchable } from '@/components/ui';
+import { LIMITS } from '@/constants/limits';
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -22,7 +23,10 @@ export function PatternCard({ pattern }: { pattern: Pattern }): ReactElement {
   const { id, name, steps, appliedEndDate } = pattern;
   const stepTypes = steps.map((step) => (step === null ? null : (shiftTypes.get(step) ?? null)));
   const sequence = stepTypes.map((stepType) => stepType?.name ?? t('common.off')).join(', ');
-  const followsWeeks = steps.length % DAYS_PER_WEEK === 0;
+  // Ten cells a row, unless the cycle is whole weeks or a code needs the width of seven.
+  const hasNarrowCells =
+    steps.length % DAYS_PER_WEEK !== 0 &&
+    stepTypes.every((stepType) => !stepType || stepType.code.length < LIMITS.shiftCodeLength);
   const status = appliedEndDate
     ? t('patterns.list.appliedUntil', { date: formatDate(appliedEndDate, 'dayShortMonthYear') })
     : t('patterns.list.notApplied');
@@ -52,7 +56,7 @@ export function PatternCard({ pattern }: { pattern: Pattern }): ReactElement {
         style={[gridStyles.grid, styles.sequence]}
       >
         {stepTypes.map((stepType, index) => (
-          <View key={index} style={[gridStyles.cell, !followsWeeks && styles.narrowCell]}>
+          <View key={index} style={[gridStyles.cell, hasNarrowCells && styles.narrowCell]}>
             <ShiftTile shiftType={stepType} style={styles.tile} />
           </View>
         ))}

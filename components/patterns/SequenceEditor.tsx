@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,19 +14,21 @@ import { gridStyles } from './gridStyles';
 import { StepButton } from './StepButton';
 import { StepPalette } from './StepPalette';
 
-interface SequenceEditorProps extends PropsWithChildren {
+interface SequenceEditorProps {
   stepTypes: readonly StepType[];
   /** The types that the palette offers. */
   shiftTypes: readonly Draft<ShiftType>[];
+  /** Whether the palette links to the shift type editor. */
+  canCreateType: boolean;
   onChange: (steps: Steps) => void;
 }
 
-/** The palette appends a step, or replaces the selected one. `children` end the card. */
+/** The palette appends a step, or replaces the selected one. */
 export function SequenceEditor({
   stepTypes,
   shiftTypes,
   onChange,
-  children,
+  canCreateType,
 }: SequenceEditorProps): ReactElement {
   const { t } = useTranslation();
   const borderColor = usePalette().primary;
@@ -82,12 +84,12 @@ export function SequenceEditor({
       <StepPalette
         shiftTypes={shiftTypes}
         selectedIndex={selectedIndex}
+        canCreateType={canCreateType}
         canPick={!(isAppending && isFull)}
         canRemove={steps.length > 0}
         onPick={(step) => spliceSteps(selectedIndex ?? steps.length, step)}
         onRemove={() => spliceSteps(selectedIndex ?? steps.length - 1)}
       />
-      {children}
     </Card>
   );
 }

@@ -14,10 +14,29 @@ import type { ShiftType } from '@/lib/domain/rows';
 import type { StepType } from '@/lib/forms/patternDraft';
 import { playSelectionHaptic } from '@/lib/haptics';
 
+function NewTypeButton({ isLabelled }: { isLabelled: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const label = t('shifts.types.newSpoken');
+  const openEditor = () => router.push('/edit/shift-type');
+
+  if (!isLabelled) return <IconButton icon={Plus} label={label} onPress={openEditor} />;
+  return (
+    <Button
+      variant="secondary"
+      icon={Plus}
+      label={t('patterns.palette.shiftType')}
+      accessibilityLabel={label}
+      onPress={openEditor}
+    />
+  );
+}
+
 interface StepPaletteProps {
   shiftTypes: readonly Draft<ShiftType>[];
   /** The step to replace or remove. Null appends, and removes the last step. */
   selectedIndex: number | null;
+  canCreateType: boolean;
   canPick: boolean;
   canRemove: boolean;
   onPick: (step: string | null) => void;
@@ -27,23 +46,19 @@ interface StepPaletteProps {
 export function StepPalette({
   shiftTypes,
   selectedIndex,
+  canCreateType,
   canPick,
   canRemove,
   onPick,
   onRemove,
 }: StepPaletteProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const mode = selectedIndex === null ? 'append' : 'replace';
   const number = (selectedIndex ?? 0) + 1;
 
   function pickType(stepType: StepType): void {
     playSelectionHaptic();
     onPick(stepType?.id ?? null);
-  }
-
-  function openShiftTypeEditor(): void {
-    router.push('/edit/shift-type');
   }
 
   return (
@@ -65,21 +80,7 @@ export function StepPalette({
             <ShiftTile shiftType={stepType} style={styles.tile} />
           </Touchable>
         ))}
-        {shiftTypes.length === 0 ? (
-          <Button
-            variant="secondary"
-            icon={Plus}
-            label={t('patterns.palette.shiftType')}
-            accessibilityLabel={t('shifts.editor.newTitle')}
-            onPress={openShiftTypeEditor}
-          />
-        ) : (
-          <IconButton
-            icon={Plus}
-            label={t('shifts.editor.newTitle')}
-            onPress={openShiftTypeEditor}
-          />
-        )}
+        {canCreateType && <NewTypeButton isLabelled={shiftTypes.length === 0} />}
       </Row>
       <IconButton
         variant="plain"

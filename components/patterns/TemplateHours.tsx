@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, Divider, Row, Text } from '@/components/ui';
+import { Card, Column, Row, Text } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -24,8 +24,8 @@ export function TemplateHours({
   if (shiftTypes.length === 0) return null;
 
   return (
-    <>
-      <Divider />
+    <Card>
+      <Text variant="label">{t('patterns.hours')}</Text>
       <Column gap="xs">
         {shiftTypes.map((shiftType) => (
           <Row key={shiftType.id} style={styles.line}>
@@ -45,7 +45,7 @@ export function TemplateHours({
           <Text variant="secondary">{t('patterns.newTypes', { count: newTypeCount })}</Text>
         )}
       </Column>
-    </>
+    </Card>
   );
 }
 
