@@ -77,6 +77,7 @@ export function PatternBuilder({
   const preview = usePatternPreview(draft);
 
   const { steps, template } = draft;
+  const uneditedTemplate = getUneditedTemplate(draft);
   const stepTypes = listStepTypes(view, draft);
   const suggestedName =
     (savedPattern ?? findRepeatedPattern(view, draft, ''))?.name ?? suggestPatternName(t, draft);
@@ -118,7 +119,7 @@ export function PatternBuilder({
       {!savedPattern && (
         <TemplatePicker
           templates={templates}
-          selectedId={getUneditedTemplate(draft)?.id}
+          selectedId={uneditedTemplate?.id}
           onSelect={(selected) => setDraft(selectTemplate(draft, selected))}
         />
       )}
@@ -127,7 +128,7 @@ export function PatternBuilder({
         stepTypes={stepTypes}
         shiftTypes={listAvailableTypes(view, draft)}
         onChange={(changedSteps) => setDraft(changeSteps(draft, changedSteps))}
-        canCreateType={!template}
+        canCreateType={!uneditedTemplate}
       />
       {steps.length > 1 && (
         <CycleDayPicker
