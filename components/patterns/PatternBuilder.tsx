@@ -21,6 +21,7 @@ import {
   changeSteps,
   createPatternDraft,
   isApplicable,
+  type PatternTemplate,
   selectStartStep,
   selectTemplate,
 } from '@/lib/forms/patternDraft';
@@ -82,6 +83,10 @@ export function PatternBuilder({
   const suggestedName =
     (savedPattern ?? findRepeatedPattern(view, draft, ''))?.name ?? suggestPatternName(t, draft);
 
+  const loadTemplate = useCallback(
+    (selected: PatternTemplate) => setDraft((current) => selectTemplate(current, selected)),
+    [],
+  );
   const selectCycleDay = useCallback(
     (index: number) => setDraft((current) => selectStartStep(current, index)),
     [],
@@ -120,7 +125,7 @@ export function PatternBuilder({
         <TemplatePicker
           templates={templates}
           selectedId={uneditedTemplate?.id}
-          onSelect={(selected) => setDraft(selectTemplate(draft, selected))}
+          onSelect={loadTemplate}
         />
       )}
       <SequenceEditor

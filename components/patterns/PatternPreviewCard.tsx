@@ -1,6 +1,6 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -45,7 +45,11 @@ function PreviewDay({
 }
 
 /** What applying would do: the manual edits that it replaces, and its first days. */
-export function PatternPreviewCard({ preview }: { preview: PatternPreview }): ReactElement {
+export const PatternPreviewCard = memo(function PatternPreviewCard({
+  preview,
+}: {
+  preview: PatternPreview;
+}): ReactElement {
   const { t } = useTranslation();
   const { days, lostManualEditCount } = preview;
   return (
@@ -72,7 +76,7 @@ export function PatternPreviewCard({ preview }: { preview: PatternPreview }): Re
       </Card>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   days: { rowGap: SPACING.sm },

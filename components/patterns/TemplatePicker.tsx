@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { memo, type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -12,7 +12,7 @@ interface TemplatePickerProps {
   onSelect: (template: PatternTemplate) => void;
 }
 
-export function TemplatePicker({
+export const TemplatePicker = memo(function TemplatePicker({
   templates,
   selectedId,
   onSelect,
@@ -46,7 +46,7 @@ export function TemplatePicker({
       </Row>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -GUTTER },
