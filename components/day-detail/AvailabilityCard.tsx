@@ -1,6 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { WINDOW_APPEARANCE } from '@/components/care/windowAppearance';
@@ -9,10 +8,11 @@ import { MemberAvatar } from '@/components/schedule/MemberAvatar';
 import { Button, Card, Icon, IconDisc, Row, Text, Touchable } from '@/components/ui';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/spacing';
 import { COMPACT_FONT_SCALE } from '@/constants/typography';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useWordingContext } from '@/hooks/useWordingContext';
 import { overlaps } from '@/lib/domain/intervals';
 import type { Conflict } from '@/lib/domain/queries/conflicts';
 import type { AvailabilityDescription } from '@/lib/formatting/describeAvailability';
+import { describeInterval } from '@/lib/formatting/describeConflict';
 
 import type { TimeSelection } from './useTimeSelection';
 
@@ -34,8 +34,8 @@ export function AvailabilityCard({
   conflicts,
   onAddCover,
 }: AvailabilityCardProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatTime } = useFormatter();
+  const context = useWordingContext();
+  const { t, formatter } = context;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { subject, until, members, caregiverNames } = availability;
   const { time, instant, isNow } = selection;
@@ -45,7 +45,9 @@ export function AvailabilityCard({
     intervals.some((interval) => overlaps(interval, { start: instant, end: instant + 1 })),
   );
   const gap = selectedGap ?? gaps[0];
-  const question = isNow ? t('day.free.now') : t('day.free.at', { time: formatTime(time) });
+  const question = isNow
+    ? t('day.free.now')
+    : t('day.free.at', { time: formatter.formatTime(time) });
   const tone = selectedGap ? 'danger' : 'primary';
 
   return (
@@ -78,7 +80,13 @@ export function AvailabilityCard({
             </Text>
           </Row>
         </Touchable>
-        {gap && <Button label={t('conflicts.addCover')} onPress={() => onAddCover(gap)} />}
+        {gap && (
+          <Button
+            label={t('conflicts.addCover')}
+            accessibilityLabel={`${t('conflicts.addCover')}, ${describeInterval(gap, context)}`}
+            onPress={() => onAddCover(gap)}
+          />
+        )}
       </Row>
       <Row gap="md">
         {members.map(({ member, status }) => (

@@ -3,7 +3,7 @@ import { addDays } from '@/lib/domain/dates';
 
 import { getDateNextWeek, getToday, WEEKDAY } from '../support/dates';
 import { expect, test } from '../support/fixtures';
-import { createCouple, saveRows } from '../support/members';
+import { createCouple, createSoleMember, saveRows } from '../support/members';
 import { saveLateShift } from '../support/schedules';
 
 import { createDemoHousehold } from './demoHousehold';
@@ -17,7 +17,7 @@ test('day detail of a household with rotations', async ({ openPhone, captureScre
   await expect(page.getByRole('slider')).toBeVisible();
   await captureScreen(page, 'day-uncovered');
 
-  await page.getByRole('button', { name: t('day.shift.title') }).click();
+  await page.getByRole('button', { name: `${t('day.shift.title')},` }).click();
   await captureScreen(page, 'day-shift-sheet');
   await page.getByRole('button', { name: t('day.times.title') }).click();
   await captureScreen(page, 'day-shift-times');
@@ -69,4 +69,16 @@ test('a crowded, provisional day with long names', async ({ openPhone, captureSc
   await page.goto(`/day/${today}?time=12:00`);
   await expect(page.getByRole('slider')).toBeInViewport();
   await captureScreen(page, 'day-crowded');
+});
+
+test('a holiday before any shifts are entered', async ({ openPhone, captureScreen, t }) => {
+  const ana = await createSoleMember();
+  const newYearsDay = `${Number(getToday().slice(0, 4)) + 1}-01-01`;
+  await saveRows(ana, { careNeeds: [buildCareNeed({ weekdays: Object.values(WEEKDAY) })] });
+  const page = await openPhone(ana, `/day/${newYearsDay}`);
+  await expect(page.getByText(/New Year|Año Nuevo/)).toBeVisible();
+  await captureScreen(page, 'day-holiday');
+
+  await page.getByRole('button', { name: `${t('day.shift.title')},` }).click();
+  await captureScreen(page, 'day-no-shift-types');
 });

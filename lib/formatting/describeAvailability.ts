@@ -1,5 +1,6 @@
 import { type Availability, getAvailability } from '@/lib/domain/queries/availability';
 import type { Member } from '@/lib/domain/rows';
+import type { BusyPeriod } from '@/lib/domain/rules/busyTime';
 import { type Instant, toLocalDate } from '@/lib/domain/zones';
 
 import { describeBusyPeriod, describeInstant, type WordingContext } from './describeConflict';
@@ -9,7 +10,7 @@ export interface AvailabilityDescription {
   subject: string;
   /** Reads "until 21:00", "until Thu 07:30" or "all week". */
   until: string;
-  /** Each `status` reads "Free", "Late" or "Sleeping after Night". */
+  /** Each `status` reads "Free", "Late", "Travelling", "Asleep" or an event's title. */
   members: { member: Member; status: string }[];
   caregiverNames: string[];
 }
@@ -42,6 +43,12 @@ function describeEnd(end: Instant | null, instant: Instant, context: WordingCont
   return t('day.free.untilDay', { time: describeInstant(end, context) });
 }
 
+function describeStatus(reason: BusyPeriod | null, { t }: WordingContext): string {
+  if (reason === null) return t('conflicts.reasons.free');
+  if (reason.kind === 'travel' || reason.kind === 'sleep') return t(`day.free.${reason.kind}`);
+  return describeBusyPeriod(reason, t);
+}
+
 /** Answers "Who is free?" at `instant`. */
 export function describeAvailability(
   instant: Instant,
@@ -55,7 +62,7 @@ export function describeAvailability(
     until: describeEnd(end, instant, context),
     members: availability.members.map(({ member, reason }) => ({
       member,
-      status: reason ? describeBusyPeriod(reason, t) : t('conflicts.reasons.free'),
+      status: describeStatus(reason, context),
     })),
     caregiverNames: availability.caregivers.map(({ row }) => row.caregiverName),
   };

@@ -47,3 +47,14 @@ test('a caregiver is named beside a free member', () => {
 
   expect(description).toMatchObject({ subject: 'Luis', caregiverNames: ['Grandma'] });
 });
+
+test.each([
+  ['07:45', 'Travelling'],
+  ['09:00', 'Morning'],
+  ['16:00', 'Asleep'],
+  ['17:00', 'Free'],
+])('around a shift with travel and sleep, the status at %s is "%s"', (time, status) => {
+  const shiftType = { ...ANA_MORNING, travelMinutes: 30, sleepMinutes: 60 };
+
+  expect(describeAt(`${DATE} ${time}`, [shiftType]).members[0]?.status).toBe(status);
+});
