@@ -38,6 +38,7 @@ export function Timeline({
 }: TimelineProps): ReactElement {
   const { t } = useTranslation();
   const axisWidth = useDeviceLocale().uses24HourClock ? AXIS_WIDTH_24_HOUR : AXIS_WIDTH_12_HOUR;
+  const careLabelsWidth = getCareLabelsWidth(timeline);
   const { time, currentTime, isNow } = selection;
   const isAwayFromNow = currentTime !== null && !isNow;
 
@@ -62,7 +63,7 @@ export function Timeline({
 
   return (
     <Card onLayout={onLayout} style={styles.card}>
-      <View style={[styles.headerRow, { paddingRight: getCareLabelsWidth(timeline) }]}>
+      <View style={[styles.headerRow, { paddingRight: careLabelsWidth }]}>
         <View style={{ width: axisWidth + SPACING.xs }}>
           {isAwayFromNow && (
             <Touchable
@@ -84,14 +85,16 @@ export function Timeline({
         </GestureDetector>
         <HourGrid axisWidth={axisWidth} markerTime={time} />
         <TimelineBlocks timeline={timeline} onEditShift={onEditShift} />
-        {isAwayFromNow && <NowLine time={currentTime} axisWidth={axisWidth} />}
-        <TimeMarker
-          time={time}
-          answer={answer}
-          isNow={isNow}
-          axisWidth={axisWidth}
-          onPickTime={pickTime}
-        />
+        <View style={[styles.markers, { right: careLabelsWidth }]}>
+          {isAwayFromNow && <NowLine time={currentTime} axisWidth={axisWidth} />}
+          <TimeMarker
+            time={time}
+            answer={answer}
+            isNow={isNow}
+            axisWidth={axisWidth}
+            onPickTime={pickTime}
+          />
+        </View>
       </View>
     </Card>
   );
@@ -107,5 +110,6 @@ const styles = StyleSheet.create({
   },
   headerRow: { flexDirection: 'row' },
   now: { height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  markers: { position: 'absolute', top: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
   hours: { height: TIMELINE_HEIGHT },
 });
