@@ -63,7 +63,7 @@ export function EventBlock({ block, member, conflicts }: EventBlockProps): React
         title={event.title}
         details={[block.laneCount > 1 ? startTime : times]}
         colour={foreground}
-        blockHeight={bounds.height}
+        availableHeight={bounds.height}
       />
     </Touchable>
   );

@@ -15,22 +15,32 @@ import { toLocalTime } from '@/lib/domain/zones';
 import { describeBusyPeriod, describeInstant } from '@/lib/formatting/describeConflict';
 
 import { BlockLabel } from './BlockLabel';
-import { getCornerRadii, getLaneBounds, getVerticalBounds } from './timelineGeometry';
+import {
+  getCornerRadii,
+  getLabelHeight,
+  getLaneBounds,
+  getVerticalBounds,
+} from './timelineGeometry';
 
 interface ShiftBlockProps {
   block: Block<ShiftSegment> & Lane;
   member: Member;
+  outlineBlocks: readonly Block<unknown>[];
   /** Called by a tap on the label. A tap elsewhere on the block reaches the timeline behind it. */
   onEdit?: () => void;
 }
 
 /** Work is solid; travel and sleep are hatched. */
-export function ShiftBlock({ block, member, onEdit }: ShiftBlockProps): ReactElement {
+export function ShiftBlock({
+  block,
+  member,
+  outlineBlocks,
+  onEdit,
+}: ShiftBlockProps): ReactElement {
   const context = useWordingContext();
   const { view, t, formatter } = context;
   const { item: segment } = block;
   const { foreground, fill } = usePalette().tints[segment.shiftType.colour];
-  const bounds = getVerticalBounds(block);
   const isWork = segment.kind === 'work';
 
   const times = formatter.formatTimeRange(
@@ -51,12 +61,12 @@ export function ShiftBlock({ block, member, onEdit }: ShiftBlockProps): ReactEle
       title={segment.kind === 'work' ? segment.shiftType.name : t(`day.timeline.${segment.kind}`)}
       details={details}
       colour={foreground}
-      blockHeight={bounds.height}
+      availableHeight={getLabelHeight(block, outlineBlocks)}
     />
   );
 
   return (
-    <View style={[styles.block, bounds, getLaneBounds(block)]}>
+    <View style={[styles.block, getVerticalBounds(block), getLaneBounds(block)]}>
       <View style={[styles.fill, getCornerRadii(block), isWork && { backgroundColor: fill }]}>
         {!isWork && <Hatch colour={fill} />}
       </View>

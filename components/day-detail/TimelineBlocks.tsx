@@ -85,6 +85,7 @@ export const TimelineBlocks = memo(function TimelineBlocks({
                   key={index}
                   block={{ ...block, item }}
                   member={member}
+                  outlineBlocks={outlineBlocks}
                   onEdit={
                     member.id === user.id && item.kind === 'work' && item.assignment === assignment
                       ? onEditShift

@@ -36,6 +36,17 @@ export function getVerticalBounds(block: Block<unknown>, minHeight = 0): Vertica
   return { top: toOffset(block.startMinute), height };
 }
 
+/** Returns the height from the top of `block` to the first outline edge that leaves it a line. */
+export function getLabelHeight(
+  block: Block<unknown>,
+  outlineBlocks: readonly Block<unknown>[],
+): number {
+  const edgeMinutes = outlineBlocks
+    .flatMap(({ startMinute, endMinute }) => [startMinute, endMinute])
+    .filter((minute) => minute >= block.startMinute + MIN_EVENT_BLOCK_MINUTES);
+  return toOffset(Math.min(block.endMinute, ...edgeMinutes) - block.startMinute);
+}
+
 export function getLaneBounds({ lane, laneCount }: Lane): Pick<ViewStyle, 'left' | 'width'> {
   const stride = (100 + LANE_GAP_PERCENT) / laneCount;
   return { left: `${lane * stride}%`, width: `${stride - LANE_GAP_PERCENT}%` };
