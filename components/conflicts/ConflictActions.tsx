@@ -31,12 +31,12 @@ export function ConflictActions({
     return { label, accessibilityLabel: `${label}: ${summary}` };
   }
 
-  function acknowledge(): void {
+  function handleAcknowledge(): void {
     const undoMessage = t('conflicts.acknowledgedToast');
     void saveEdits(acknowledgeConflict(view, conflict), { undoMessage });
   }
 
-  function reopen(): void {
+  function handleReopen(): void {
     void saveEdits(reopenConflict(view, conflict), { undoMessage: t('conflicts.reopenedToast') });
   }
 
@@ -51,7 +51,7 @@ export function ConflictActions({
       <Button
         {...getLabels(t(isAcknowledged ? 'conflicts.reopen' : 'conflicts.acknowledge'))}
         variant="secondary"
-        onPress={isAcknowledged ? reopen : acknowledge}
+        onPress={isAcknowledged ? handleReopen : handleAcknowledge}
       />
     </Row>
   );

@@ -20,15 +20,15 @@ export function useTimelineScroll(initialTime?: LocalTime): TimelineScroll {
   const scrollViewRef = useRef<ScrollView>(null);
   const timelineTop = useRef<number | null>(null);
 
-  const scrollToTime = useCallback((time: LocalTime) => {
+  const scrollToTime = useCallback((time: LocalTime, animated = true) => {
     const y = (timelineTop.current ?? 0) + toOffset(toMinuteOfDay(time)) - LEADING_SPACE;
-    scrollViewRef.current?.scrollTo({ y: Math.max(y, 0) });
+    scrollViewRef.current?.scrollTo({ y: Math.max(y, 0), animated });
   }, []);
 
   function handleTimelineLayout({ nativeEvent }: LayoutChangeEvent): void {
     const isFirstLayout = timelineTop.current === null;
     timelineTop.current = nativeEvent.layout.y;
-    if (isFirstLayout && initialTime !== undefined) scrollToTime(initialTime);
+    if (isFirstLayout && initialTime !== undefined) scrollToTime(initialTime, false);
   }
 
   return { scrollViewRef, handleTimelineLayout, scrollToTime };

@@ -54,7 +54,7 @@ export function describeAvailability(
   instant: Instant,
   context: WordingContext,
 ): AvailabilityDescription {
-  const { view, t } = context;
+  const { view } = context;
   const availability = getAvailability(view, instant);
   const { subject, end } = getAnswer(availability, context);
   return {
