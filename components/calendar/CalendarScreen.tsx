@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { UnreadNotice } from '@/components/notifications/UnreadNotice';
 import { IconButton, Row, Screen, SegmentedControl } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCalendarPeriod } from '@/hooks/useCalendarPeriod';
@@ -61,6 +62,7 @@ export function CalendarScreen({ date }: { date?: LocalDate }): ReactElement {
         </>
       }
     >
+      <UnreadNotice />
       <TimeZoneNotice />
       <SetupSteps />
       <ExtensionOffer />

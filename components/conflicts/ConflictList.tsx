@@ -18,6 +18,7 @@ import { ConflictCard } from './ConflictCard';
 
 interface ConflictListProps {
   conflicts: readonly Conflict[];
+  header: ReactElement | null;
   emptyState: ReactElement;
   onAddCover: (conflict: Conflict) => void;
 }
@@ -25,6 +26,7 @@ interface ConflictListProps {
 /** Groups `conflicts` by date, and renders only the cards near the viewport. */
 export function ConflictList({
   conflicts,
+  header,
   emptyState,
   onAddCover,
 }: ConflictListProps): ReactElement {
@@ -68,6 +70,7 @@ export function ConflictList({
       )}
       ItemSeparatorComponent={Separator}
       SectionSeparatorComponent={Separator}
+      ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       stickySectionHeadersEnabled={false}
       initialNumToRender={12}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AddCoverSheet } from '@/components/care/AddCoverSheet';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { ConflictPermissionOffer } from '@/components/notifications/ConflictPermissionOffer';
 import { Screen, SegmentedControl, TitleBar } from '@/components/ui';
 import { CONFLICT_HORIZON_DAYS } from '@/constants/limits';
 import { useUpcomingConflicts } from '@/hooks/useUpcomingConflicts';
@@ -52,6 +53,7 @@ export function ConflictsScreen(): ReactElement {
         key={filter}
         conflicts={conflictsByFilter[filter]}
         onAddCover={setGapToCover}
+        header={filter === 'open' && openCount > 0 ? <ConflictPermissionOffer /> : null}
         emptyState={
           <NoConflictsMessage
             filter={filter}

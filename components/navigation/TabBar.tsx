@@ -15,7 +15,7 @@ import { Icon, Scrim, Touchable, useBottomOffset } from '@/components/ui';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TAB_BAR_HEIGHT } from '@/constants/spacing';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useMotionDuration } from '@/hooks/useMotionDuration';
-import { useUnreadNotifications } from '@/hooks/useUnreadNotifications';
+import { useUnreadAlerts } from '@/hooks/useUnreadAlerts';
 import { useUpcomingConflicts } from '@/hooks/useUpcomingConflicts';
 import { playSelectionHaptic } from '@/lib/haptics';
 
@@ -40,7 +40,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const openConflictCount = useUpcomingConflicts().filter(
     (conflict) => !conflict.isAcknowledged,
   ).length;
-  const unreadCount = useUnreadNotifications().length;
+  const unreadCount = useUnreadAlerts().length;
   const counts = {
     index: unreadCount,
     conflicts: openConflictCount,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, Column, Row, Text } from '@/components/ui';
+import { SPACING } from '@/constants/spacing';
 import { usePermissionOffer } from '@/hooks/useNotificationPermission';
 
 /** Offers conflict warnings where the user is looking at conflicts. */
@@ -12,7 +13,7 @@ export function ConflictPermissionOffer(): ReactElement | null {
   if (!isOpen) return null;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Column>
         <Text variant="bodyStrong">{t('notifications.offers.conflicts.title')}</Text>
         <Text variant="secondary">{t('notifications.offers.conflicts.text')}</Text>
@@ -35,5 +36,6 @@ export function ConflictPermissionOffer(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  card: { marginBottom: SPACING.sm },
   button: { flex: 1 },
 });

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
-import { useUnreadNotifications } from '@/hooks/useUnreadNotifications';
-import type { PlannedNotification } from '@/lib/notifications/composeNotifications';
+import { useUnreadAlerts } from '@/hooks/useUnreadAlerts';
+import type { AlertBatch } from '@/lib/notifications/batchAlerts';
 
 import { UnreadSheet } from './UnreadSheet';
 
@@ -13,8 +13,8 @@ import { UnreadSheet } from './UnreadSheet';
 export function UnreadNotice(): ReactElement {
   const { t } = useTranslation();
   const { markAlertsRead } = useServices().notifications;
-  const unread = useUnreadNotifications();
-  const [opened, setOpened] = useState<PlannedNotification[] | null>(null);
+  const unread = useUnreadAlerts();
+  const [opened, setOpened] = useState<AlertBatch[] | null>(null);
 
   function openSheet(): void {
     setOpened(unread);
@@ -30,7 +30,7 @@ export function UnreadNotice(): ReactElement {
           action={<Button label={t('notifications.unread.action')} onPress={openSheet} />}
         />
       )}
-      {opened && <UnreadSheet notifications={opened} onClose={() => setOpened(null)} />}
+      {opened && <UnreadSheet batches={opened} onClose={() => setOpened(null)} />}
     </>
   );
 }

@@ -6,7 +6,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconDisc, ListRow, RowGroup, Sheet } from '@/components/ui';
-import type { PlannedNotification } from '@/lib/notifications/composeNotifications';
+import { useWordingContext } from '@/hooks/useWordingContext';
+import type { AlertBatch } from '@/lib/notifications/batchAlerts';
+import { composeNotifications } from '@/lib/notifications/composeNotifications';
 
 import { PermissionCard } from './PermissionCard';
 
@@ -17,13 +19,14 @@ const APPEARANCE_BY_CATEGORY = {
 } as const;
 
 interface UnreadSheetProps {
-  notifications: readonly PlannedNotification[];
+  batches: readonly AlertBatch[];
   onClose: () => void;
 }
 
-export function UnreadSheet({ notifications, onClose }: UnreadSheetProps): ReactElement {
+export function UnreadSheet({ batches, onClose }: UnreadSheetProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const notifications = composeNotifications(batches, useWordingContext());
 
   return (
     <Sheet title={t('notifications.unread.title')} onClose={onClose}>

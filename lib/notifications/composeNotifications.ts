@@ -1,5 +1,4 @@
 import type { PushPayload } from '@/lib/adapters/types';
-import { compareStrings, groupBy } from '@/lib/domain/collections';
 import type { Conflict } from '@/lib/domain/queries/conflicts';
 import type { LocalDate, Member } from '@/lib/domain/rows';
 import { getAssignment, getShiftType } from '@/lib/domain/rules/assignments';
@@ -15,7 +14,8 @@ import {
 import { describeShiftPeriods } from '@/lib/formatting/describeShiftType';
 import type { Alert } from '@/lib/stores/createStores';
 
-import { type AlertSubject, createSubjectLookup, getAlertKey } from './alerts';
+import type { AlertSubject } from './alerts';
+import type { AlertBatch } from './batchAlerts';
 
 interface Message extends PushPayload {
   category: Alert['category'];
@@ -74,7 +74,6 @@ function composePartnerChanges(
   };
 }
 
-/** `subjects` is one reminder, or conflicts and shift changes sorted by date. */
 function composeMessage(subjects: AlertSubject[], context: WordingContext): Message | null {
   const reminder = subjects.find((subject) => subject.category === 'reminders');
   if (reminder) return composeReminder(reminder.occurrence, context);
@@ -88,25 +87,12 @@ function composeMessage(subjects: AlertSubject[], context: WordingContext): Mess
   return changeMessage ? { ...message, body: `${message.body}\n${changeMessage.title}` } : message;
 }
 
-/** Each reminder is one notification. Other alerts share one when they arrive together. */
 export function composeNotifications(
-  alerts: readonly Alert[],
+  batches: readonly AlertBatch[],
   context: WordingContext,
-  now: Instant,
 ): PlannedNotification[] {
-  const findSubject = createSubjectLookup(context.view, now);
-  const sortedAlerts = [...alerts].sort(
-    (first, second) =>
-      first.deliverAt - second.deliverAt || compareStrings(first.date, second.date),
-  );
-  const batches = groupBy(sortedAlerts, (alert) =>
-    alert.category === 'reminders' ? getAlertKey(alert) : `batch|${alert.deliverAt}`,
-  );
-  return Array.from(batches).flatMap(([key, batch]) => {
-    const message = composeMessage(
-      batch.flatMap((alert) => findSubject(alert) ?? []),
-      context,
-    );
-    return message && batch[0] ? { ...message, key, deliverAt: batch[0].deliverAt } : [];
+  return batches.flatMap(({ key, deliverAt, subjects }) => {
+    const message = composeMessage(subjects, context);
+    return message ? { ...message, key, deliverAt } : [];
   });
 }

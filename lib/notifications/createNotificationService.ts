@@ -8,6 +8,7 @@ import { createMutex } from '@/lib/sync/mutex';
 
 import { isUnread } from './alerts';
 import { createAlertStorage } from './alertStorage';
+import { batchAlerts } from './batchAlerts';
 import { composeNotifications } from './composeNotifications';
 import { createScheduler } from './createScheduler';
 import { detectAlerts, type ViewUpdate } from './detectAlerts';
@@ -48,7 +49,8 @@ export function createNotificationService(
     const { t, language } = i18n;
     const { uses24HourClock } = adapters.getDeviceLocale();
     const formatter = createFormatter({ t, language, uses24HourClock });
-    const notifications = composeNotifications(alerts, { view, t, formatter }, now);
+    const batches = batchAlerts(view, alerts, now);
+    const notifications = composeNotifications(batches, { view, t, formatter });
     await pushGateway.setChannelName(t('notifications.channelName'));
     for (const { deliverAt, title, body, date } of notifications) {
       if (deliverAt <= now) await pushGateway.send(view.user.id, { title, body, date });

@@ -8,8 +8,8 @@ import {
   LUIS_LATE,
   parseLocal,
 } from '@/dev/factories';
-import { createManualClock } from '@/dev/stand-ins/manualClock';
 import { createRecordingPushGateway } from '@/dev/stand-ins/createRecordingPushGateway';
+import { createManualClock } from '@/dev/stand-ins/manualClock';
 import { startTestPhone, TEST_NOW, waitUntilIdle } from '@/dev/stand-ins/testPhone';
 import { advanceTime, commit, upsert } from '@/lib/sync/__tests__/helpers';
 

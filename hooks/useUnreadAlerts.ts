@@ -1,25 +1,22 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { isUnread } from '@/lib/notifications/alerts';
-import {
-  composeNotifications,
-  type PlannedNotification,
-} from '@/lib/notifications/composeNotifications';
+import { type AlertBatch, batchAlerts } from '@/lib/notifications/batchAlerts';
 
 import { useNow } from './useNow';
-import { useWordingContext } from './useWordingContext';
 
 /** Returns what the system would have shown if it had permission, newest first. */
-export function useUnreadNotifications(): PlannedNotification[] {
+export function useUnreadAlerts(): AlertBatch[] {
   const { permission, alerts } = useStore(useServices().stores.notifications);
-  const context = useWordingContext();
+  const view = useHouseholdView();
   const now = useNow();
 
   return useMemo(() => {
+    if (permission === 'granted') return [];
     const unreadAlerts = alerts.filter((alert) => isUnread(alert, now));
-    if (permission === 'granted' || unreadAlerts.length === 0) return [];
-    return composeNotifications(unreadAlerts, context, now).reverse();
-  }, [permission, alerts, context, now]);
+    return batchAlerts(view, unreadAlerts, now).reverse();
+  }, [permission, alerts, view, now]);
 }
