@@ -1,4 +1,5 @@
 from collections.abc import Callable
+from datetime import UTC, datetime
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -48,24 +49,21 @@ class RowReader:
 
 
 def _select_column(field: SerializerField) -> str | Cast:
-    """Select a foreign key as text, so that each distinct one is parsed once."""
+    """Select ids and instants as text, so that each distinct one is parsed once."""
     column = str(field.source)
-    return Cast(column, TextField()) if _is_foreign_key(field) else column
-
-
-def _is_foreign_key(field: SerializerField) -> bool:
-    return isinstance(field, UUIDField) and field.source != "id"
+    return Cast(column, TextField()) if isinstance(field, UUIDField | InstantField) else column
 
 
 def _get_formatter(field: SerializerField) -> Callable[[Any], Any] | None:
     match field:
-        case InstantField():
-            return format_instant
-        case LocalTimeField():
-            return lambda value: value and format_time(value)
         case EventOwnerField():
             return lambda text: UUID(text) if text else SHARED_OWNER
-        case _ if _is_foreign_key(field):
+        case UUIDField():
             return lambda text: text and UUID(text)
+        case InstantField():
+            # Both databases give UTC, and only PostgreSQL writes the offset.
+            return lambda text: format_instant(datetime.fromisoformat(text).replace(tzinfo=UTC))
+        case LocalTimeField():
+            return lambda value: value and format_time(value)
         case _:
             return None
