@@ -44,6 +44,9 @@ class Device:
     def pull_cursor(self):
         return self.pull()["cursor"]
 
+    def pull_conflict_states(self):
+        return {row["date"]: row["state"] for row in self.pull()["conflicts"]}
+
     def join(self, invite_code):
         return self.client.post("/households/join", {"inviteCode": invite_code, "profile": PROFILE})
 

@@ -20,27 +20,6 @@ from sync.tests.payloads import (
 LATER_WEDNESDAY = "2027-09-01"
 
 
-@pytest.fixture
-def care_need(owner_device):
-    return owner_device.save("careNeed", build_care_need())
-
-
-@pytest.fixture
-def shift(owner_device):
-    return owner_device.save_shift()
-
-
-@pytest.fixture
-def gap(care_need, shift, owner_device):
-    """The conflict of a sole member who works through WEDNESDAY's care window."""
-    [conflict] = owner_device.pull()["conflicts"]
-    return conflict
-
-
-def pull_states(device):
-    return {row["date"]: row["state"] for row in device.pull()["conflicts"]}
-
-
 def test_care_window_is_uncovered_while_both_members_work(
     household, owner_device, partner_device, care_need, shift
 ):
@@ -71,19 +50,19 @@ def test_care_window_is_uncovered_while_both_members_work(
 def test_day_off_resolves_conflict(gap, owner_device):
     owner_device.save_shift(isDayOff=True, start=None, end=None)
 
-    assert pull_states(owner_device) == {WEDNESDAY: "resolved"}
+    assert owner_device.pull_conflict_states() == {WEDNESDAY: "resolved"}
 
 
 def test_caregiver_window_resolves_conflict(gap, owner_device):
     owner_device.save("caregiverWindow", build_caregiver_window())
 
-    assert pull_states(owner_device) == {WEDNESDAY: "resolved"}
+    assert owner_device.pull_conflict_states() == {WEDNESDAY: "resolved"}
 
 
 def test_deactivating_care_need_resolves_conflict(gap, care_need, owner_device):
     owner_device.save("careNeed", care_need | {"active": False})
 
-    assert pull_states(owner_device) == {WEDNESDAY: "resolved"}
+    assert owner_device.pull_conflict_states() == {WEDNESDAY: "resolved"}
 
 
 def test_unchanged_conflict_is_not_pulled_again(gap, care_need, owner_device):
@@ -101,7 +80,7 @@ def test_moving_event_resolves_conflict_on_its_old_date(shift, owner_device):
         "event", event | {"start": "2027-05-05T10:00:00Z", "end": "2027-05-05T11:00:00Z"}
     )
 
-    assert pull_states(owner_device) == {WEDNESDAY: "resolved"}
+    assert owner_device.pull_conflict_states() == {WEDNESDAY: "resolved"}
 
 
 def test_repeating_event_conflicts_long_after_its_first_occurrence(shift, owner_device):
@@ -110,7 +89,7 @@ def test_repeating_event_conflicts_long_after_its_first_occurrence(shift, owner_
 
     owner_device.save("event", build_event(owner_device.user, **first_occurrence, repeat=repeat))
 
-    assert pull_states(owner_device) == {WEDNESDAY: "open"}
+    assert owner_device.pull_conflict_states() == {WEDNESDAY: "open"}
 
 
 def test_sleep_is_checked_two_dates_after_its_assignment(owner_device):
@@ -119,7 +98,7 @@ def test_sleep_is_checked_two_dates_after_its_assignment(owner_device):
 
     owner_device.save_shift(start="22:00", end="22:00", sleepMinutes=720)
 
-    assert pull_states(owner_device) == {"2027-03-05": "open"}
+    assert owner_device.pull_conflict_states() == {"2027-03-05": "open"}
 
 
 def test_conflict_that_started_weeks_earlier_is_updated(owner_device):
@@ -139,7 +118,7 @@ def test_conflict_that_started_weeks_earlier_is_updated(owner_device):
 def test_assignment_beyond_sixty_days_is_checked(care_need, owner_device):
     owner_device.save_shift(LATER_WEDNESDAY)
 
-    assert pull_states(owner_device) == {LATER_WEDNESDAY: "open"}
+    assert owner_device.pull_conflict_states() == {LATER_WEDNESDAY: "open"}
 
 
 def test_care_need_change_skips_later_date_without_conflict(owner_device):
@@ -147,7 +126,7 @@ def test_care_need_change_skips_later_date_without_conflict(owner_device):
 
     owner_device.save("careNeed", build_care_need())
 
-    assert pull_states(owner_device) == {}
+    assert owner_device.pull_conflict_states() == {}
 
 
 def test_care_need_change_reaches_later_date_with_conflict(care_need, owner_device):
@@ -155,21 +134,21 @@ def test_care_need_change_reaches_later_date_with_conflict(care_need, owner_devi
 
     owner_device.push(build_delete("careNeed", care_need))
 
-    assert pull_states(owner_device) == {LATER_WEDNESDAY: "resolved"}
+    assert owner_device.pull_conflict_states() == {LATER_WEDNESDAY: "resolved"}
 
 
 @pytest.mark.parametrize("distant_wednesday", ["2026-02-18", "2029-03-14"])
 def test_date_outside_recompute_range_is_not_checked(distant_wednesday, care_need, owner_device):
     owner_device.save_shift(distant_wednesday)
 
-    assert pull_states(owner_device) == {}
+    assert owner_device.pull_conflict_states() == {}
 
 
 @pytest.mark.parametrize(("entity", "key"), [("profile", "user"), ("household", "household")])
 def test_zone_change_recomputes_conflicts(entity, key, gap, owner_device):
     owner_device.save(entity, owner_device.pull()[key] | {"timeZone": "Pacific/Auckland"})
 
-    assert pull_states(owner_device)[WEDNESDAY] == "resolved"
+    assert owner_device.pull_conflict_states()[WEDNESDAY] == "resolved"
 
 
 def test_only_earliest_conflicts_are_stored(owner_device):
@@ -188,92 +167,3 @@ def test_only_earliest_conflicts_are_stored(owner_device):
     conflicts = owner_device.pull()["conflicts"]
     assert len(conflicts) == MAX_CONFLICT_COUNT
     assert max(row["date"] for row in conflicts) == dates[99]
-
-
-def test_acknowledgement_is_stored(gap, owner_device):
-    owner_device.save("conflict", gap | {"state": "acknowledged"})
-
-    assert pull_states(owner_device) == {WEDNESDAY: "acknowledged"}
-
-
-def test_acknowledgement_can_be_undone(gap, owner_device):
-    owner_device.save("conflict", gap | {"state": "acknowledged"})
-
-    owner_device.save("conflict", gap | {"state": "open"})
-
-    assert pull_states(owner_device) == {WEDNESDAY: "open"}
-
-
-def test_old_acknowledgement_is_never_superseded(gap, owner_device):
-    payload = gap | {"state": "acknowledged", "updatedAt": "2020-01-01T00:00:00Z"}
-
-    owner_device.save("conflict", payload)
-
-    assert pull_states(owner_device) == {WEDNESDAY: "acknowledged"}
-
-
-def test_acknowledgement_survives_recomputing(gap, care_need, owner_device):
-    owner_device.save("conflict", gap | {"state": "acknowledged"})
-
-    owner_device.save("careNeed", care_need | {"label": "Renamed"})
-
-    assert pull_states(owner_device) == {WEDNESDAY: "acknowledged"}
-
-
-def test_acknowledged_conflict_reopens_when_intervals_change(gap, care_need, owner_device):
-    owner_device.save("conflict", gap | {"state": "acknowledged"})
-
-    owner_device.save("careNeed", care_need | {"end": "21:00"})
-
-    assert pull_states(owner_device) == {WEDNESDAY: "open"}
-
-
-def test_acknowledged_conflict_reopens_after_being_resolved(gap, care_need, owner_device):
-    owner_device.save("conflict", gap | {"state": "acknowledged"})
-    owner_device.save("careNeed", care_need | {"active": False})
-
-    owner_device.save("careNeed", care_need)
-
-    assert pull_states(owner_device) == {WEDNESDAY: "open"}
-
-
-def test_acknowledgement_of_outdated_intervals_does_not_hold(gap, care_need, owner_device):
-    owner_device.save("careNeed", care_need | {"end": "21:00"})
-
-    owner_device.save("conflict", gap | {"state": "acknowledged"})
-
-    assert pull_states(owner_device) == {WEDNESDAY: "open"}
-
-
-def test_conflict_can_be_acknowledged_in_the_batch_that_causes_it(household, shift, owner_device):
-    care_need = build_care_need()
-    acknowledgement = {
-        "id": str(uuid5(household.id, f"uncovered|{WEDNESDAY}|{care_need['id']}")),
-        "updatedAt": care_need["updatedAt"],
-        "type": "uncovered",
-        "date": WEDNESDAY,
-        "refIds": [care_need["id"]],
-        "intervals": [{"start": f"{WEDNESDAY}T14:00:00Z", "end": f"{WEDNESDAY}T19:00:00Z"}],
-        "state": "acknowledged",
-    }
-
-    owner_device.push(
-        build_upsert("careNeed", care_need), build_upsert("conflict", acknowledgement)
-    )
-
-    assert pull_states(owner_device) == {WEDNESDAY: "acknowledged"}
-
-
-def test_member_cannot_resolve_conflict(gap, owner_device):
-    assert owner_device.upsert("conflict", gap | {"state": "resolved"})["code"] == "invalid"
-
-
-def test_outsider_cannot_acknowledge_conflict(gap, owner_device, outsider_device):
-    result = outsider_device.upsert("conflict", gap | {"state": "acknowledged"})
-
-    assert result["status"] == "rejected"
-    assert pull_states(owner_device) == {WEDNESDAY: "open"}
-
-
-def test_outsider_cannot_read_conflict(gap, outsider_device):
-    assert outsider_device.pull()["conflicts"] == []
