@@ -44,11 +44,17 @@ export function EventDetails({ occurrence }: { occurrence: Occurrence }): ReactE
   const [dates, times] = describeEventTimes(t, formatter, fields);
   const partner = getPartner(view);
   const name = partner?.displayName;
+  // The title is already on the screen, so the conflicts call the event "this event".
+  const event = { ...occurrence.event, title: t('events.preview.subject') };
+  const conflicts = listOccurrenceConflicts(view, occurrence).map(({ conflict, members }) => ({
+    conflict: { ...conflict, source: { ...occurrence, event } },
+    members,
+  }));
 
   return (
     <EditorScreen title={t('events.details.title')}>
       <Card>
-        <Text role="heading" variant="screenTitle">
+        <Text role="heading" variant="sheetTitle">
           {fields.title}
         </Text>
         <Row gap="md">
@@ -60,10 +66,7 @@ export function EventDetails({ occurrence }: { occurrence: Occurrence }): ReactE
         </Row>
       </Card>
       <Notice icon={Lock} tint="neutral" text={t('events.details.viewOnly', { name })} />
-      <EventConflictsCard
-        conflicts={listOccurrenceConflicts(view, occurrence)}
-        eventDate={fields.startDate}
-      />
+      <EventConflictsCard conflicts={conflicts} eventDate={fields.startDate} />
       <RowGroup>
         <ListRow
           icon={Users}
