@@ -1,5 +1,6 @@
 import Baby from 'lucide-react-native/icons/baby';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Repeat from 'lucide-react-native/icons/repeat';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { type ReactElement, useState } from 'react';
@@ -7,13 +8,12 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/forms/FormTextField';
+import { OptionalDateRow } from '@/components/forms/OptionalDateRow';
 import { ReminderNotice } from '@/components/notifications/ReminderNotice';
 import { Field, ListRow, RowGroup, SelectRow, SwitchRow } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { listReminderOptions } from '@/lib/formatting/describeEvent';
 import type { EventSettings, EventValues } from '@/lib/forms/eventForm';
-
-import { RepeatEndRow } from './RepeatEndRow';
 
 const FREQUENCIES = ['none', 'daily', 'weekly', 'monthly'] as const;
 
@@ -65,9 +65,13 @@ export function EventOptionFields({
             }
           />
           {repeat.freq !== 'none' && (
-            <RepeatEndRow
-              until={repeat.until}
-              startDate={settings.startDate}
+            <OptionalDateRow
+              icon={CalendarOff}
+              label={t('events.repeat.until')}
+              value={repeat.until}
+              initialDate={settings.startDate}
+              emptyText={t('events.repeat.noEnd')}
+              clearLabel={t('events.repeat.removeEnd')}
               onChange={(until) => onChange({ repeat: { ...repeat, until } })}
             />
           )}
