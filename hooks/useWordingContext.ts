@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
-import type { WordingContext } from '@/lib/formatting/describeConflict';
+import type { WordingContext } from '@/lib/formatting/wordingContext';
 
 import { useFormatter } from './useFormatter';
 

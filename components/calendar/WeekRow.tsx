@@ -7,10 +7,8 @@ import { Column, Touchable } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useFormatter } from '@/hooks/useFormatter';
-import { compareByStart } from '@/lib/domain/intervals';
 import { isOtherOpenConflict } from '@/lib/domain/queries/conflicts';
 import type { DayTimeline } from '@/lib/domain/queries/timeline';
-import type { Occurrence } from '@/lib/domain/rules/occurrences';
 import { describeCalendarDay } from '@/lib/formatting/describeCalendarDay';
 
 import { DATE_STACK_WIDTH, DateStack } from './DateStack';
@@ -35,13 +33,6 @@ interface WeekRowProps {
   onPress: () => void;
 }
 
-function listTimelineOccurrences({ allDayEvents, columns }: DayTimeline): Occurrence[] {
-  const items = columns.flatMap(({ blocks }) => blocks.map(({ item }) => item));
-  // An event that involves both members is in both columns.
-  const timedEvents = new Set(items.filter((item) => item.kind === 'event'));
-  return [...allDayEvents, ...Array.from(timedEvents).sort(compareByStart)];
-}
-
 export function WeekRow({
   timeline,
   isToday,
@@ -54,7 +45,7 @@ export function WeekRow({
   const formatter = useFormatter();
   const { date, coverage, columns, conflicts } = timeline;
   const hasOtherConflict = conflicts.some(isOtherOpenConflict);
-  const occurrences = listTimelineOccurrences(timeline);
+  const occurrences = [...timeline.allDayEvents, ...timeline.timedEvents];
   const eventCount = occurrences.length;
   const day = { date, isToday, coverage, holidayName, eventCount, hasOtherConflict };
   const borderColor = coverage === 'uncovered' ? palette.tints.danger.foreground : palette.outline;

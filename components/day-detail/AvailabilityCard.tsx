@@ -12,7 +12,7 @@ import { useWordingContext } from '@/hooks/useWordingContext';
 import { overlaps } from '@/lib/domain/intervals';
 import type { Conflict } from '@/lib/domain/queries/conflicts';
 import type { AvailabilityDescription } from '@/lib/formatting/describeAvailability';
-import { describeInterval } from '@/lib/formatting/describeConflict';
+import { describeInterval } from '@/lib/formatting/describeTime';
 
 import type { TimeSelection } from './useTimeSelection';
 

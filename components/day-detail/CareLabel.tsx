@@ -12,7 +12,7 @@ import { getWindowName } from '@/lib/domain/careWindows';
 import type { Lane } from '@/lib/domain/queries/lanes';
 import type { Block } from '@/lib/domain/queries/timeline';
 import type { CaregiverPeriod, CarePeriod } from '@/lib/domain/rules/windows';
-import { describeInterval } from '@/lib/formatting/describeConflict';
+import { describeInterval } from '@/lib/formatting/describeTime';
 
 import {
   getCornerRadii,

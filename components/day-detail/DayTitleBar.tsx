@@ -9,9 +9,10 @@ import { BackButton } from '@/components/navigation/BackButton';
 import { IconButton, TitleBar } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
-import { addDays, countDaysBetween } from '@/lib/domain/dates';
+import { addDays } from '@/lib/domain/dates';
 import type { LocalDate } from '@/lib/domain/rows';
 import { capitalise } from '@/lib/formatting/createFormatter';
+import { describeRelativeDate } from '@/lib/formatting/describeTime';
 import { dateSchema } from '@/lib/forms/dateSchema';
 
 /** The narrowest window in which the longest month's name fits beside the three buttons. */
@@ -24,14 +25,8 @@ export const DayTitleBar = memo(function DayTitleBar({ date }: { date: LocalDate
   const { formatDate } = useFormatter();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_MONTH;
-
-  function describeDistance(): string {
-    const dayCount = countDaysBetween(today, date);
-    if (dayCount === 0) return t('day.today');
-    const distance = t(dayCount > 0 ? 'day.future' : 'day.past', { count: Math.abs(dayCount) });
-    const year = date.slice(0, 4);
-    return today.startsWith(year) ? distance : `${distance} · ${year}`;
-  }
+  const relativeDate = describeRelativeDate(date, today, t);
+  const year = date.slice(0, 4);
 
   function getStepProps(dayCount: number) {
     const nextDate = addDays(date, dayCount);
@@ -44,7 +39,7 @@ export const DayTitleBar = memo(function DayTitleBar({ date }: { date: LocalDate
   return (
     <TitleBar
       title={capitalise(formatDate(date, isNarrow ? 'weekdayDayShortMonth' : 'weekdayDayMonth'))}
-      tagline={describeDistance()}
+      tagline={today.startsWith(year) ? relativeDate : `${relativeDate} · ${year}`}
       leading={<BackButton />}
       actions={
         <>

@@ -11,7 +11,7 @@ import type { Lane } from '@/lib/domain/queries/lanes';
 import type { Block } from '@/lib/domain/queries/timeline';
 import type { Member } from '@/lib/domain/rows';
 import type { Occurrence } from '@/lib/domain/rules/occurrences';
-import { describeInterval } from '@/lib/formatting/describeConflict';
+import { describeInterval } from '@/lib/formatting/describeTime';
 
 import { BlockLabel } from './BlockLabel';
 import {

@@ -6,7 +6,7 @@ import { useOpenOccurrence } from '@/hooks/useOpenOccurrence';
 import { useWordingContext } from '@/hooks/useWordingContext';
 import { getDisplayRange, type Occurrence } from '@/lib/domain/rules/occurrences';
 import { listParticipants } from '@/lib/domain/rules/participants';
-import { describeInterval } from '@/lib/formatting/describeConflict';
+import { describeInterval } from '@/lib/formatting/describeTime';
 
 export function EventRows({ occurrences }: { occurrences: readonly Occurrence[] }): ReactElement {
   const context = useWordingContext();

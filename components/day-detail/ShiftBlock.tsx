@@ -12,7 +12,8 @@ import type { Block } from '@/lib/domain/queries/timeline';
 import type { Member } from '@/lib/domain/rows';
 import type { ShiftSegment } from '@/lib/domain/rules/shifts';
 import { toLocalTime } from '@/lib/domain/zones';
-import { describeBusyPeriod, describeInstant } from '@/lib/formatting/describeConflict';
+import { describeBusyPeriod } from '@/lib/formatting/describeBusyPeriod';
+import { describeInstant } from '@/lib/formatting/describeTime';
 
 import { BlockLabel } from './BlockLabel';
 import {

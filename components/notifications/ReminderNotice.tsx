@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui';
 import { useNotificationPermission, usePermissionOffer } from '@/hooks/useNotificationPermission';
 import { useNow } from '@/hooks/useNow';
 import { useWordingContext } from '@/hooks/useWordingContext';
-import { describeInstant } from '@/lib/formatting/describeConflict';
+import { describeInstant } from '@/lib/formatting/describeTime';
 import type { EventSettings } from '@/lib/forms/eventForm';
 import { previewReminder } from '@/lib/notifications/previewReminder';
 import { getDeliveryTime } from '@/lib/notifications/quietHours';

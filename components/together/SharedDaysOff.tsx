@@ -19,10 +19,10 @@ import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useNow, useToday } from '@/hooks/useNow';
 import { useStartSharedEvent } from '@/hooks/useStartSharedEvent';
-import { countDaysBetween } from '@/lib/domain/dates';
 import { findDayOffStretch } from '@/lib/domain/queries/sharedAvailability';
 import type { LocalDate } from '@/lib/domain/rows';
 import { capitalise } from '@/lib/formatting/createFormatter';
+import { describeRelativeDate } from '@/lib/formatting/describeTime';
 
 /** The next whole day that both members have off, then the later ones. */
 export function SharedDaysOff({ dates }: { dates: LocalDate[] }): ReactElement {
@@ -72,9 +72,7 @@ export function SharedDaysOff({ dates }: { dates: LocalDate[] }): ReactElement {
           <Column fills>
             <Text variant="label">{t('together.daysOff.next')}</Text>
             <Text variant="screenTitle">{capitalise(formatDate(nextDate))}</Text>
-            <Text variant="script">
-              {t('together.daysOff.distance', { count: countDaysBetween(today, nextDate) })}
-            </Text>
+            <Text variant="script">{describeRelativeDate(nextDate, today, t)}</Text>
           </Column>
           <IconDisc icon={Heart} tint="rose" size={48} />
         </Row>

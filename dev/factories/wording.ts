@@ -1,6 +1,6 @@
 import type { HouseholdView } from '@/lib/domain/householdView';
 import { createFormatter } from '@/lib/formatting/createFormatter';
-import type { WordingContext } from '@/lib/formatting/describeConflict';
+import type { WordingContext } from '@/lib/formatting/wordingContext';
 import { createI18n } from '@/lib/i18n';
 
 /** English on a 24-hour clock. */

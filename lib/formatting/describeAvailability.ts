@@ -3,7 +3,9 @@ import type { Member } from '@/lib/domain/rows';
 import type { BusyPeriod } from '@/lib/domain/rules/busyTime';
 import { type Instant, toLocalDate } from '@/lib/domain/zones';
 
-import { describeBusyPeriod, describeInstant, type WordingContext } from './describeConflict';
+import { describeBusyPeriod } from './describeBusyPeriod';
+import { describeInstant } from './describeTime';
+import type { WordingContext } from './wordingContext';
 
 export interface AvailabilityDescription {
   /** Reads "Luis", "Both", "Grandma" or "Nobody". */

@@ -1,22 +1,11 @@
-import type { TFunction } from 'i18next';
-
-import { DAY_MS } from '@/lib/domain/dates';
-import type { HouseholdView } from '@/lib/domain/householdView';
-import { getDuration, type Interval } from '@/lib/domain/intervals';
 import { explainConflict, type MemberReasons } from '@/lib/domain/queries/conflicts';
 import type { Member } from '@/lib/domain/rows';
 import type { BusyPeriod } from '@/lib/domain/rules/busyTime';
 import type { DetectedConflict } from '@/lib/domain/rules/detection';
-import { getDayInterval, type Instant, toLocalDate } from '@/lib/domain/zones';
 
-import type { Formatter } from './createFormatter';
-
-/** What a sentence about the schedule needs. Times are shown in the zone of `view.user`. */
-export interface WordingContext {
-  view: HouseholdView;
-  t: TFunction;
-  formatter: Formatter;
-}
+import { describeBusyPeriod } from './describeBusyPeriod';
+import { describeInterval } from './describeTime';
+import type { WordingContext } from './wordingContext';
 
 /** A gap in care, the part of a shift that an event overlaps, or an event that lacks people. */
 export type ConflictCause = 'care' | 'work' | 'sleep' | 'travel' | 'attendance';
@@ -37,30 +26,6 @@ export interface ConflictDescription extends ConflictHeadline {
 }
 
 const SHIFT_CAUSES_BY_PRIORITY = ['work', 'sleep', 'travel'] as const;
-
-/** Reads "Thu 07:00". */
-export function describeInstant(instant: Instant, { view, formatter }: WordingContext): string {
-  const { timeZone } = view.user;
-  const weekday = formatter.formatDate(toLocalDate(instant, timeZone), 'weekday');
-  return `${weekday} ${formatter.formatInstant(instant, timeZone)}`;
-}
-
-/** Reads "15:00–20:00", "All day" or, from 24 hours up, "Wed 07:00 – Fri 07:00". */
-export function describeInterval(interval: Interval, context: WordingContext): string {
-  const { view, t, formatter } = context;
-  const { timeZone } = view.user;
-  const day = getDayInterval(toLocalDate(interval.start, timeZone), timeZone);
-  if (interval.start === day.start && interval.end === day.end) return t('conflicts.allDay');
-  if (getDuration(interval) < DAY_MS) return formatter.formatInterval(interval, timeZone);
-  return `${describeInstant(interval.start, context)} – ${describeInstant(interval.end, context)}`;
-}
-
-/** Reads "Late", "Travelling for Late", "Sleeping after Night" or the event's title. */
-export function describeBusyPeriod(period: BusyPeriod, t: TFunction): string {
-  if (period.kind === 'event') return period.event.title;
-  const shift = period.shiftType.name;
-  return period.kind === 'work' ? shift : t(`conflicts.reasons.${period.kind}`, { shift });
-}
 
 /** Travel goes without saying when its shift, or the sleep after it, is a reason too. */
 function isImpliedTravel(period: BusyPeriod, reasons: readonly BusyPeriod[]): boolean {

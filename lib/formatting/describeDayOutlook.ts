@@ -10,7 +10,7 @@ import {
 import type { Coverage } from '@/lib/domain/rules/coverage';
 import { expandAssignment } from '@/lib/domain/rules/shifts';
 
-import type { WordingContext } from './describeConflict';
+import type { WordingContext } from './wordingContext';
 
 type WorkStatus = 'working' | 'off' | 'missing';
 

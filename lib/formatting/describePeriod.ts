@@ -6,7 +6,7 @@ import { type Instant, toLocalDate } from '@/lib/domain/zones';
 import type { PreferencesState } from '@/lib/stores/createStores';
 
 import { capitalise, type Formatter } from './createFormatter';
-import type { WordingContext } from './describeConflict';
+import type { WordingContext } from './wordingContext';
 
 interface Period {
   mode: PreferencesState['calendarMode'];

@@ -6,12 +6,10 @@ import { getDisplayRange, type Occurrence } from '@/lib/domain/rules/occurrences
 import { listShiftPeriods } from '@/lib/domain/rules/shifts';
 import type { Instant } from '@/lib/domain/zones';
 import { capitalise } from '@/lib/formatting/createFormatter';
-import {
-  describeConflict,
-  describeInterval,
-  type WordingContext,
-} from '@/lib/formatting/describeConflict';
+import { describeConflict } from '@/lib/formatting/describeConflict';
 import { describeShiftPeriods } from '@/lib/formatting/describeShiftType';
+import { describeInterval } from '@/lib/formatting/describeTime';
+import type { WordingContext } from '@/lib/formatting/wordingContext';
 import type { Alert } from '@/lib/stores/createStores';
 
 import type { AlertSubject } from './alerts';

@@ -1,6 +1,6 @@
 import { MINUTES_PER_DAY } from '../dates';
 import type { HouseholdView } from '../householdView';
-import { type Interval, overlaps } from '../intervals';
+import { compareByStart, type Interval, overlaps } from '../intervals';
 import type { Assignment, LocalDate, Member } from '../rows';
 import { getAssignment } from '../rules/assignments';
 import type { BusyPeriod } from '../rules/busyTime';
@@ -46,6 +46,8 @@ export interface DayTimeline {
   /** The viewer's column is first. */
   columns: MemberColumn[];
   allDayEvents: Occurrence[];
+  /** Sorted by start. An occurrence that both columns show is listed once. */
+  timedEvents: Occurrence[];
   careBlocks: Block<CarePeriod>[];
   caregiverBlocks: Block<CaregiverPeriod>[];
   /** One block for each interval of a conflict. */
@@ -76,6 +78,7 @@ export function buildTimeline(view: HouseholdView, date: LocalDate): DayTimeline
   const { timeZone } = view.user;
   const day = getDayInterval(date, timeZone);
   const occurrences = groupOccurrencesByDate(view, { from: date, to: date }).get(date) ?? [];
+  const timedEvents = occurrences.filter(({ event }) => !event.allDay).sort(compareByStart);
   const conflicts = listDayConflicts(view, date, day);
 
   function position<Item>(item: Item, { start, end }: Interval): Block<Item> {
@@ -92,8 +95,8 @@ export function buildTimeline(view: HouseholdView, date: LocalDate): DayTimeline
   }
 
   function buildColumn(member: Member): MemberColumn {
-    const events = occurrences.filter(
-      ({ event }) => !event.allDay && listParticipants(event, view.members).includes(member),
+    const events = timedEvents.filter(({ event }) =>
+      listParticipants(event, view.members).includes(member),
     );
     const periods = [...listShiftSegments(view, member.id, day), ...events];
     const blocks = periods.map((period) => position(period, period));
@@ -110,6 +113,7 @@ export function buildTimeline(view: HouseholdView, date: LocalDate): DayTimeline
     coverage: getCoverage(view, date, conflicts),
     columns: view.members.map(buildColumn),
     allDayEvents: occurrences.filter(({ event }) => event.allDay),
+    timedEvents,
     careBlocks: listCarePeriods(view, day).map((period) => position(period, period)),
     caregiverBlocks: listCaregiverPeriods(view, day).map((period) => position(period, period)),
     conflictBlocks: conflicts.flatMap((conflict) =>

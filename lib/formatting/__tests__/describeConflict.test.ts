@@ -5,17 +5,15 @@ import {
   ANA_NIGHT,
   buildCareNeed,
   buildEvent,
-  buildView,
   buildViewWithShifts,
   LUIS,
   LUIS_LATE,
   parseEventTimes,
-  parseInterval,
 } from '@/dev/factories';
 import { buildWordingContext } from '@/dev/factories/wording';
 import { listConflicts } from '@/lib/domain/queries/conflicts';
 
-import { describeConflict, describeInterval } from '../describeConflict';
+import { describeConflict } from '../describeConflict';
 
 const DATE = '2027-03-03';
 const NIGHT_WITH_SLEEP = { ...ANA_NIGHT, travelMinutes: 30, sleepMinutes: 420 };
@@ -97,14 +95,4 @@ test('a sole member is not addressed as two', () => {
   expect(describeConflicts([[ANA_MORNING, DATE]], { members: [ANA], events })).toMatchObject([
     { title: 'Nobody can go to Dentist' },
   ]);
-});
-
-test.each([
-  ['2027-03-03 22:00', '2027-03-04 06:00', '22:00–06:00'],
-  ['2027-03-28 00:00', '2027-03-29 00:00', 'All day'],
-  ['2027-03-03 07:00', '2027-03-04 07:00', 'Wed 07:00 – Thu 07:00'],
-])('the interval from %s to %s reads "%s"', (start, end, expected) => {
-  expect(describeInterval(parseInterval(start, end), buildWordingContext(buildView()))).toBe(
-    expected,
-  );
 });
