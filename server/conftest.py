@@ -1,9 +1,25 @@
 import pytest
+from django.db import connection
 from rest_framework.test import APIClient
 
 from accounts.tests.factories import UserFactory
 from accounts.tokens import issue_token
+from core.tests.clock import NOW
 from households.tests.factories import HouseholdFactory, MembershipFactory
+
+
+@pytest.fixture(scope="session")
+def django_db_modify_db_settings(tmp_path_factory):
+    """Gives SQLite a file: connections to an in-memory database do not wait for its locks."""
+    if connection.vendor == "sqlite":
+        connection.settings_dict["TEST"]["NAME"] = tmp_path_factory.mktemp("db") / "test.sqlite3"
+
+
+@pytest.fixture(autouse=True)
+def clock(time_machine):
+    """The current time, stopped at NOW until a test calls `shift` or `move_to`."""
+    time_machine.move_to(NOW, tick=False)
+    return time_machine
 
 
 @pytest.fixture

@@ -6,9 +6,3 @@ class InvalidCodeError(APIException):
     status_code = status.HTTP_400_BAD_REQUEST
     default_code = "invalid_code"
     default_detail = "The sign-in code is incorrect, expired, used or out of attempts."
-
-
-class EmailUnavailableError(APIException):
-    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
-    default_code = "email_unavailable"
-    default_detail = "The mail server is unreachable or refused the message."

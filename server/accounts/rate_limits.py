@@ -1,4 +1,4 @@
-"""Fixed-window rate limits, counted in the database so that parallel requests cannot pass them."""
+"""Fixed-window rate limits. The database counts them, so parallel requests cannot exceed them."""
 
 from django.conf import settings
 from django.db.models import F, QuerySet
@@ -28,7 +28,7 @@ def consume_rate_limit(*, limit_name: str, subject: str) -> None:
 
 
 def refund_rate_limit(*, limit_name: str, subject: str) -> None:
-    """Take back one request of `subject` that the server failed to serve."""
+    """Subtract one request of `subject` that the server failed to serve."""
     counters = _filter_counters(subject).filter(limit_name=limit_name, count__gt=0)
     counters.update(count=F("count") - 1)
 

@@ -9,7 +9,6 @@ from core.fields import (
     CountryField,
     InstantField,
     LocalTimeField,
-    TextField,
     TimeZoneField,
 )
 from core.limits import (
@@ -23,6 +22,8 @@ from core.limits import (
 class EmailAddressField(serializers.EmailField):
     """An e-mail address in any case, stored in lower case."""
 
+    default_error_messages = {"not_ascii": "Must contain only ASCII characters."}
+
     def __init__(self) -> None:
         super().__init__(max_length=MAX_EMAIL_LENGTH)
 
@@ -30,7 +31,9 @@ class EmailAddressField(serializers.EmailField):
         address = super().to_internal_value(data).lower()
         # The mail library rewrites quoted, RFC 2047 and non-ASCII forms, so many such addresses
         # would reach one mailbox, each under its own rate limit.
-        if not address.isascii() or '"' in address or "=?" in address:
+        if not address.isascii():
+            self.fail("not_ascii")
+        if '"' in address or "=?" in address:
             self.fail("invalid")
         return address
 
@@ -50,7 +53,7 @@ class NotificationPrefsSerializer(serializers.Serializer[User]):
 
 
 class PublicProfileSerializer(serializers.Serializer[User]):
-    displayName = TextField(source="display_name", max_length=MAX_NAME_LENGTH)
+    displayName = serializers.CharField(source="display_name", max_length=MAX_NAME_LENGTH)
     colour = serializers.ChoiceField(Colour.choices)
     timeZone = TimeZoneField(source="time_zone")
 
@@ -71,11 +74,13 @@ class ProfileSerializer(OnboardingProfileSerializer):
     """The fields of a user that they can edit."""
 
     id = serializers.UUIDField()
-    holidayRegion = TextField(
+    holidayRegion = serializers.CharField(
         source="holiday_region", max_length=MAX_REGION_LENGTH, allow_null=True, default=None
     )
     language = serializers.ChoiceField(Language.choices, default=Language.ENGLISH.value)
-    pushToken = TextField(source="push_token", max_length=MAX_PUSH_TOKEN_LENGTH, allow_null=True)
+    pushToken = serializers.CharField(
+        source="push_token", max_length=MAX_PUSH_TOKEN_LENGTH, allow_null=True
+    )
     defaultReminderMinutes = serializers.ChoiceField(
         ReminderMinutes.choices, source="default_reminder_minutes", allow_null=True, default=None
     )

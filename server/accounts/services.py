@@ -1,13 +1,12 @@
 from collections.abc import Mapping
 
 from django.db import transaction
-from django.utils import timezone
 
 from accounts.digests import compute_keyed_digest
 from accounts.models import SignInCode, User
 from accounts.rate_limits import delete_counters
 from accounts.tokens import revoke_token
-from core.formats import truncate_to_milliseconds
+from core.formats import get_current_instant
 
 
 def update_profile(*, user: User, profile: Mapping[str, str]) -> None:
@@ -16,7 +15,7 @@ def update_profile(*, user: User, profile: Mapping[str, str]) -> None:
         user.holiday_region = None
     for field_name, value in profile.items():
         setattr(user, field_name, value)
-    user.updated_at = truncate_to_milliseconds(timezone.now())
+    user.updated_at = get_current_instant()
     user.save(update_fields=[*profile, "holiday_region", "updated_at"])
 
 

@@ -1,21 +1,18 @@
 """Sign-in by a one-time code sent to an e-mail address."""
 
-import logging
 import secrets
 from datetime import timedelta
 
-from django.core.mail import send_mail
 from django.db import transaction
 from django.db.models import F
-from django.template.loader import render_to_string
 from django.utils import timezone
 
 from accounts.digests import compute_keyed_digest
-from accounts.errors import EmailUnavailableError, InvalidCodeError
+from accounts.errors import InvalidCodeError
 from accounts.models import SignInCode, User
 from accounts.rate_limits import consume_rate_limit, refund_rate_limit
-
-logger = logging.getLogger(__name__)
+from core.errors import EmailUnavailableError
+from core.mail import send_templated_email
 
 CODE_LENGTH = 6
 CODE_LIFETIME_MINUTES = 10
@@ -23,7 +20,7 @@ MAX_ATTEMPT_COUNT = 5
 
 
 def request_sign_in_code(*, email: str, language: str, client_ip: str) -> None:
-    """E-mail a new code that replaces the last one. After a failed delivery the last one holds."""
+    """E-mail a new code that replaces the last one, which stays valid if the delivery fails."""
     # One transaction, so that a request refused by one limit counts toward none.
     with transaction.atomic():
         consume_rate_limit(limit_name="sign_in_ip_hourly", subject=client_ip)
@@ -32,13 +29,15 @@ def request_sign_in_code(*, email: str, language: str, client_ip: str) -> None:
 
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
     try:
-        _send_code(email=email, code=code, language=language)
-    except OSError as error:
-        # The text of an SMTP error can quote the recipient.
-        logger.error("Sending a sign-in code failed with %s.", type(error).__name__)
+        send_templated_email(
+            template_prefix=f"accounts/{language}/sign_in",
+            context={"code": code, "lifetime_minutes": CODE_LIFETIME_MINUTES},
+            recipient=email,
+        )
+    except EmailUnavailableError:
         refund_rate_limit(limit_name="sign_in_address_daily", subject=email)
         refund_rate_limit(limit_name="sign_in_address_hourly", subject=email)
-        raise EmailUnavailableError from None
+        raise
 
     SignInCode.objects.update_or_create(
         email_digest=compute_keyed_digest(email),
@@ -52,7 +51,7 @@ def request_sign_in_code(*, email: str, language: str, client_ip: str) -> None:
 
 
 def verify_sign_in_code(*, email: str, code: str) -> User:
-    """Use up `code` and return the user of `email`, who is created on the first sign-in."""
+    """Consume `code` and return the user of `email`, who is created on the first sign-in."""
     codes = SignInCode.objects.filter(
         email_digest=compute_keyed_digest(email), expires_at__gt=timezone.now()
     )
@@ -71,10 +70,3 @@ def verify_sign_in_code(*, email: str, code: str) -> User:
 
 def _hash_code(*, email: str, code: str) -> str:
     return compute_keyed_digest(f"{code}:{email}")
-
-
-def _send_code(*, email: str, code: str, language: str) -> None:
-    context = {"code": code, "lifetime_minutes": CODE_LIFETIME_MINUTES}
-    subject = render_to_string(f"accounts/{language}/sign_in_subject.txt", context)
-    body = render_to_string(f"accounts/{language}/sign_in_body.txt", context)
-    send_mail(subject.strip(), body, from_email=None, recipient_list=[email])

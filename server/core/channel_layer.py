@@ -17,5 +17,7 @@ def send_after_commit(*, group: str, message_type: str) -> None:
 
 
 async def _send(group: str, message_type: str) -> None:
+    # The first lookup imports the backend, which must not count toward the timeout.
+    channel_layer = channel_layers[DEFAULT_CHANNEL_LAYER]
     async with asyncio.timeout(settings.REDIS_TIMEOUT_SECONDS):
-        await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group, {"type": message_type})
+        await channel_layer.group_send(group, {"type": message_type})

@@ -31,6 +31,12 @@ class DatabaseUnavailableError(APIException):
     wait = 1
 
 
+class EmailUnavailableError(APIException):
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+    default_code = "email_unavailable"
+    default_detail = "The mail server is unreachable or refused the message."
+
+
 def describe_error(detail: Any, path: tuple[str, ...] = ()) -> str:
     """Return the first message of a DRF error `detail`, prefixed with the path of its field."""
     if isinstance(detail, dict):

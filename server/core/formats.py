@@ -1,5 +1,12 @@
 from datetime import UTC, datetime, time
 
+from django.utils import timezone
+
+
+def get_current_instant() -> datetime:
+    """Return the current time at millisecond precision, the precision of the API."""
+    return truncate_to_milliseconds(timezone.now())
+
 
 def format_instant(instant: datetime) -> str:
     """Format `instant` as JavaScript's `toISOString` does, so that the strings sort by time."""

@@ -9,5 +9,5 @@ def get_household_group(household_id: UUID) -> str:
 
 
 def broadcast_change(*, household_id: UUID) -> None:
-    """Tell the household's sockets to pull, once the current transaction commits."""
+    """Notify the household's sockets of a write, once the current transaction commits."""
     send_after_commit(group=get_household_group(household_id), message_type="household.changed")

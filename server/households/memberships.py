@@ -1,4 +1,4 @@
-"""Who belongs to a household. A change locks the user first and the household second."""
+"""Household membership. A change locks the user first and the household second."""
 
 from django.utils import timezone
 from rest_framework.exceptions import AuthenticationFailed
@@ -25,7 +25,7 @@ def lock_user(*, user: User) -> User:
 
 
 def add_member(*, household: Household, user: User) -> None:
-    """Add `user` to a `household` that begin_household_write returned and that has room."""
+    """Add `user` to a `household` that begin_household_write returned and that is not full."""
     used_indexes = set(household.memberships.values_list("index", flat=True))
     free_index = min(set(range(MAX_MEMBER_COUNT)) - used_indexes)
     Membership.objects.create(household=household, user=user, index=free_index)

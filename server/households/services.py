@@ -1,11 +1,10 @@
 from collections.abc import Mapping
 
 from django.db import transaction
-from django.utils import timezone
 
 from accounts.models import User
 from accounts.services import update_profile
-from core.formats import truncate_to_milliseconds
+from core.formats import get_current_instant
 from households.broadcast import broadcast_change
 from households.errors import NoHouseholdError
 from households.invites import INVITE_LIFETIME, generate_invite_code, replace_invite_code
@@ -23,7 +22,7 @@ def create_household(*, user: User, profile: Mapping[str, str]) -> Household:
         return current_household
 
     update_profile(user=user, profile=profile)
-    now = truncate_to_milliseconds(timezone.now())
+    now = get_current_instant()
     household = Household.objects.create(
         time_zone=user.time_zone,
         invite_code=generate_invite_code(),

@@ -32,7 +32,7 @@ def get_region_codes_by_country() -> dict[str, list[str]]:
 
 
 def list_holidays(*, country: str, year: int, region: str, language: str) -> list[Holiday]:
-    """Return one entry a date. `name` is in `language` if translated, and otherwise in English."""
+    """Return one entry per date. `name` is in `language` if translated, else in English."""
     subdivision = region or DEFAULT_REGIONS.get(country)
     table = holidays.country_holidays(country)
     local_names, names = (

@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 import pytest
-from django.utils import timezone
 
 from accounts.models import RateLimitCounter, SignInCode
 from accounts.tasks import purge_expired_sign_in_data
@@ -16,9 +15,9 @@ from accounts.tasks import purge_expired_sign_in_data
         (RateLimitCounter, timedelta(hours=25), 0),
     ],
 )
-def test_purge_deletes_only_expired_rows(request_code, time_machine, model, age, expected_count):
+def test_purge_deletes_only_expired_rows(request_code, clock, model, age, expected_count):
     request_code("sam@example.com")
-    time_machine.move_to(timezone.now() + age)
+    clock.shift(age)
 
     purge_expired_sign_in_data()
 

@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import pytest
 from rest_framework.test import APIClient
@@ -8,7 +8,6 @@ from core.tests.concurrency import run_in_parallel
 from core.tests.sockets import open_refusing_port, open_unresponsive_port
 
 EMAIL = "sam@example.com"
-NOW = datetime(2027, 3, 9, 12, tzinfo=UTC)
 
 pytestmark = pytest.mark.django_db
 
@@ -30,7 +29,7 @@ def unavailable_smtp(request, settings):
         yield
 
 
-def test_code_is_sent_to_the_normalised_address(mailoutbox):
+def test_code_is_sent_to_the_normalized_address(mailoutbox):
     post_request("  Sam@Example.COM ")
 
     assert [message.to for message in mailoutbox] == [[EMAIL]]
@@ -76,7 +75,6 @@ def test_revoked_token_does_not_block_the_request():
         "sam@example.com\nBcc: eve@example.com",
         '"sam"@example.com',
         "=?utf-8?q?sam?=@example.com",
-        "sam@\uff45xample.com",
     ],
 )
 def test_invalid_address_is_refused(email):
@@ -86,31 +84,33 @@ def test_invalid_address_is_refused(email):
     }
 
 
+@pytest.mark.parametrize("email", ["josé@example.com", "sam@españa.example"])
+def test_non_ascii_address_is_refused_with_its_cause(email):
+    assert post_request(email).json()["message"] == "email: Must contain only ASCII characters."
+
+
 def test_sixth_request_in_an_hour_is_refused():
     assert post_requests(6) == [204] * 5 + [429]
 
 
-def test_refusal_says_when_to_retry(time_machine):
-    time_machine.move_to(NOW, tick=False)
+def test_refusal_says_when_to_retry(clock):
     post_requests(5)
-    time_machine.shift(timedelta(minutes=59))
+    clock.shift(timedelta(minutes=59))
 
     assert post_request().headers["Retry-After"] == "60"
 
 
-def test_refused_requests_do_not_count_toward_the_daily_limit(time_machine):
-    time_machine.move_to(NOW, tick=False)
+def test_refused_requests_do_not_count_toward_the_daily_limit(clock):
     post_requests(12)
-    time_machine.shift(timedelta(hours=1))
+    clock.shift(timedelta(hours=1))
 
     assert post_requests(5) == [204] * 5
 
 
-def test_eleventh_request_in_a_day_is_refused(time_machine):
-    time_machine.move_to(NOW, tick=False)
+def test_eleventh_request_in_a_day_is_refused(clock):
     for _ in range(2):
         post_requests(5)
-        time_machine.shift(timedelta(hours=1))
+        clock.shift(timedelta(hours=1))
 
     assert "sign_in_address_daily" in post_request().json()["message"]
 
@@ -138,3 +138,11 @@ def test_smtp_failure_is_reported():
 @pytest.mark.usefixtures("unavailable_smtp")
 def test_smtp_failure_does_not_count_toward_the_address_limits():
     assert post_requests(11) == [503] * 11
+
+
+@pytest.mark.usefixtures("unavailable_smtp")
+def test_smtp_failure_is_logged_without_the_address(caplog):
+    post_request()
+
+    assert "sign_in failed" in caplog.text
+    assert EMAIL not in caplog.text

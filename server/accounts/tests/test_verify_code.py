@@ -2,7 +2,6 @@ from datetime import timedelta
 from functools import partial
 
 import pytest
-from django.utils import timezone
 from rest_framework.test import APIClient
 
 from accounts.models import DeviceToken, SignInCode
@@ -85,10 +84,9 @@ def test_new_code_cancels_the_last(request_code, monkeypatch):
 
 
 @pytest.mark.parametrize(("age_seconds", "expected_status"), [(599, 200), (600, 400)])
-def test_code_expires_after_ten_minutes(request_code, time_machine, age_seconds, expected_status):
-    time_machine.move_to(timezone.now(), tick=False)
+def test_code_expires_after_ten_minutes(request_code, clock, age_seconds, expected_status):
     code = request_code(EMAIL)
-    time_machine.shift(timedelta(seconds=age_seconds))
+    clock.shift(timedelta(seconds=age_seconds))
 
     assert post_code(code).status_code == expected_status
 

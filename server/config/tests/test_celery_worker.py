@@ -4,18 +4,17 @@ import os
 import subprocess
 import sys
 from datetime import timedelta
-from urllib.parse import urlsplit
 
 import pytest
 from celery import Celery
 from channels.testing import WebsocketCommunicator
-from django.db import connection
 from django.utils import timezone
 
 from accounts.tokens import issue_token
 from config.asgi import application
 from conflicts.models import Conflict
 from conflicts.tasks import detect_upcoming_conflicts
+from core.tests.database import get_test_database_url
 from sync.tests.device import Device
 from sync.tests.payloads import build_care_need
 
@@ -25,11 +24,9 @@ TIMEOUT_SECONDS = 60
 pytestmark = [pytest.mark.redis, pytest.mark.django_db(transaction=True)]
 
 
-def get_test_database_url():
-    name = connection.settings_dict["NAME"]
-    if connection.vendor == "sqlite":
-        return f"sqlite:///{name}"
-    return urlsplit(os.environ["DATABASE_URL"])._replace(path=f"/{name}").geturl()
+@pytest.fixture
+def clock():
+    """Leaves the clock running, so that this process and the worker agree on today's date."""
 
 
 @pytest.fixture
@@ -81,7 +78,7 @@ async def test_write_of_a_worker_reaches_a_socket_in_another_process(
     worker_client, household, token
 ):
     socket = WebsocketCommunicator(application, "/live")
-    await socket.connect()
+    await socket.connect(TIMEOUT_SECONDS)
     await socket.send_json_to({"token": token})
     # The first message confirms the subscription.
     await socket.receive_json_from(TIMEOUT_SECONDS)
@@ -89,4 +86,4 @@ async def test_write_of_a_worker_reaches_a_socket_in_another_process(
     worker_client.send_task(detect_upcoming_conflicts.name, [str(household.id)], queue=QUEUE)
 
     assert await socket.receive_json_from(TIMEOUT_SECONDS) == {"type": "changed"}
-    await socket.disconnect()
+    await socket.disconnect(timeout=TIMEOUT_SECONDS)

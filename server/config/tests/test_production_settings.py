@@ -64,3 +64,11 @@ def test_beat_schedule_names_registered_tasks(settings):
     app.loader.import_default_modules()
 
     assert {entry["task"] for entry in settings.CELERY_BEAT_SCHEDULE.values()} <= set(app.tasks)
+
+
+def test_allowed_hosts_ignore_spaces_around_commas(run_release_command):
+    output = run_release_command(
+        "diffsettings", ALLOWED_HOSTS="api.example.com, api.example.org"
+    ).stdout
+
+    assert "ALLOWED_HOSTS = ['api.example.com', 'api.example.org']" in output

@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 import pytest
-from django.utils import timezone
 
 from households.tasks import purge_empty_households
 from schedules.models import CareNeed, ShiftAssignment
@@ -10,12 +9,12 @@ from sync.tests.payloads import build_care_need
 
 
 @pytest.fixture(autouse=True)
-def abandoned_household(owner, owner_client, time_machine):
+def abandoned_household(owner, owner_client, clock):
     device = Device(owner, owner_client)
     device.save_shift()
     device.save("careNeed", build_care_need())
     device.leave()
-    time_machine.move_to(timezone.now() + timedelta(days=31))
+    clock.shift(timedelta(days=31))
 
 
 def test_purge_deletes_the_shared_rows():

@@ -16,7 +16,7 @@ from core.fields import BoundedDateField, CodeField, InstantField, LocalTimeFiel
         (TimeZoneField(), "Asia/Calcutta", "Asia/Calcutta"),
     ],
 )
-def test_valid_value_is_normalised(field, value, expected_value):
+def test_valid_value_is_normalized(field, value, expected_value):
     assert field.to_representation(field.run_validation(value)) == expected_value
 
 

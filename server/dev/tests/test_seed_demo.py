@@ -5,7 +5,6 @@ from django.core.management import call_command
 from django.utils import timezone
 
 from conflicts.models import Conflict
-from dev.management.commands import seed_demo
 from households.models import Household
 
 # One of each weekday, with the clock change of 28 March inside the 60 days.
@@ -15,9 +14,9 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture(params=START_INSTANTS, ids=lambda instant: f"{instant:%A}")
-def upcoming_conflicts(request, time_machine):
-    time_machine.move_to(request.param)
-    call_command(seed_demo.Command())
+def upcoming_conflicts(request, clock):
+    clock.move_to(request.param)
+    call_command("seed_demo")
     today = timezone.localdate()
     return Conflict.objects.filter(state="open", date__range=(today, today + timedelta(days=60)))
 
@@ -31,7 +30,7 @@ def test_demo_has_every_type_of_conflict(upcoming_conflicts):
 
 
 def test_second_run_creates_nothing():
-    call_command(seed_demo.Command())
-    call_command(seed_demo.Command())
+    call_command("seed_demo")
+    call_command("seed_demo")
 
     assert Household.objects.count() == 1

@@ -1,8 +1,7 @@
 import factory
-from django.utils import timezone
 
 from accounts.tests.factories import UserFactory
-from core.formats import truncate_to_milliseconds
+from core.formats import get_current_instant
 from households.invites import INVITE_LIFETIME, generate_invite_code
 from households.models import Household, Membership
 
@@ -12,7 +11,7 @@ class HouseholdFactory(factory.django.DjangoModelFactory):
         model = Household
 
     time_zone = "Europe/Madrid"
-    created_at = factory.LazyFunction(lambda: truncate_to_milliseconds(timezone.now()))
+    created_at = factory.LazyFunction(get_current_instant)
     updated_at = factory.SelfAttribute("created_at")
     synced_at = factory.SelfAttribute("created_at")
     membership_changed_at = factory.SelfAttribute("created_at")

@@ -24,7 +24,7 @@ def test_household_takes_the_time_zone_of_the_profile(newcomer_client):
     assert post_household(newcomer_client).json()["timeZone"] == "America/Toronto"
 
 
-def test_profile_is_stored_normalised(newcomer, newcomer_client):
+def test_profile_is_stored_normalized(newcomer, newcomer_client):
     post_household(newcomer_client, displayName="  Sam ", country="ca")
 
     newcomer.refresh_from_db()
@@ -48,8 +48,8 @@ def test_invite_code_has_six_unambiguous_characters(newcomer_client):
     assert re.fullmatch("[A-HJKMNP-Z2-9]{6}", post_household(newcomer_client).json()["inviteCode"])
 
 
-def test_invite_code_lasts_seven_days(newcomer_client, time_machine):
-    time_machine.move_to(datetime(2027, 3, 9, 12, tzinfo=UTC), tick=False)
+def test_invite_code_lasts_seven_days(newcomer_client, clock):
+    clock.move_to(datetime(2027, 3, 9, 12, tzinfo=UTC))
 
     assert post_household(newcomer_client).json()["inviteExpiresAt"] == "2027-03-16T12:00:00.000Z"
 

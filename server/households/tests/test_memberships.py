@@ -12,7 +12,7 @@ def test_user_deleted_during_a_request_is_unauthenticated(newcomer):
         lock_user(user=newcomer)
 
 
-def test_new_member_takes_the_index_of_the_one_who_left(household, owner, partner, newcomer):
+def test_new_member_reuses_the_index_of_the_removed_member(household, owner, partner, newcomer):
     remove_member(household=household, user=owner)
 
     add_member(household=household, user=newcomer)

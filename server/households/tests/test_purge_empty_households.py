@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 import pytest
-from django.utils import timezone
 
 from households.memberships import remove_member
 from households.models import Household
@@ -9,20 +8,18 @@ from households.tasks import purge_empty_households
 
 
 @pytest.mark.parametrize(("day_count", "is_kept"), [(29, True), (30, False)])
-def test_empty_household_is_kept_for_thirty_days(
-    household, owner, time_machine, day_count, is_kept
-):
+def test_empty_household_is_kept_for_thirty_days(household, owner, clock, day_count, is_kept):
     remove_member(household=household, user=owner)
-    time_machine.move_to(timezone.now() + timedelta(days=day_count, seconds=1))
+    clock.shift(timedelta(days=day_count))
 
     purge_empty_households()
 
     assert Household.objects.exists() == is_kept
 
 
-def test_household_with_a_remaining_member_is_kept(household, partner, time_machine):
+def test_household_with_a_remaining_member_is_kept(household, partner, clock):
     remove_member(household=household, user=partner)
-    time_machine.move_to(timezone.now() + timedelta(days=31))
+    clock.shift(timedelta(days=31))
 
     purge_empty_households()
 

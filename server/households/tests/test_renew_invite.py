@@ -9,8 +9,8 @@ def test_either_member_can_replace_the_code(household, partner_client):
     assert invite_code != household.invite_code
 
 
-def test_new_code_lasts_seven_days(household, owner_client, time_machine):
-    time_machine.move_to(household.invite_expires_at, tick=False)
+def test_new_code_lasts_seven_days(household, owner_client, clock):
+    clock.move_to(household.invite_expires_at)
 
     owner_client.post("/households/invite")
 
