@@ -34,10 +34,20 @@ export function followLanguage(
     updateProfileLanguage();
   }
 
+  /** A change holds the whole profile, so one built from the cache would revert newer edits. */
+  function updateProfileAfterNextPull(): void {
+    const unsubscribe = stores.syncStatus.subscribe(({ lastSyncedAt }, previous) => {
+      if (lastSyncedAt === previous.lastSyncedAt) return;
+      unsubscribe();
+      updateProfileLanguage();
+    });
+  }
+
   stores.preferences.subscribe(refreshLanguage);
   // Not after every pull: two phones of one user would overwrite each other's language forever.
   stores.replica.subscribe(({ cause }) => {
-    if (cause === 'cacheLoad' || cause === 'firstPull') updateProfileLanguage();
+    if (cause === 'firstPull') updateProfileLanguage();
+    if (cause === 'cacheLoad') updateProfileAfterNextPull();
   });
   return refreshLanguage;
 }

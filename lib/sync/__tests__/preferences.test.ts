@@ -1,8 +1,9 @@
 import { ANA } from '@/dev/factories';
 import { TEST_LOCALE } from '@/dev/stand-ins/createTestAdapters';
 import { restartTestPhone, startTestPhone, waitUntilIdle } from '@/dev/stand-ins/testPhone';
+import { MINUTE_MS } from '@/lib/domain/dates';
 
-import { listRequests, listToasts } from './helpers';
+import { advanceTime, listRequests, listToasts, setConnected, upsert } from './helpers';
 
 const spanishDevice = { getDeviceLocale: () => ({ ...TEST_LOCALE, languageTag: 'es-MX' }) };
 
@@ -86,6 +87,33 @@ describe('the language', () => {
     await setPreferences(phone, { language: 'es' });
 
     expect(phone.server.findUser(ANA.id).language).toBe('es');
+  });
+
+  describe('of a device that changed while the app was closed', () => {
+    async function relaunchInSpanish(profileFields = {}) {
+      const phone = await startTestPhone();
+      phone.services.stop();
+      phone.server.commitEdits(ANA.id, [
+        upsert('profile', { ...phone.getView().user, ...profileFields }),
+      ]);
+      await advanceTime(phone, MINUTE_MS);
+      Object.assign(phone.adapters, spanishDevice);
+      await setConnected(phone, false);
+      await setConnected(await restartTestPhone(phone), true);
+      return phone;
+    }
+
+    test('reaches the profile', async () => {
+      const { server } = await relaunchInSpanish();
+
+      expect(server.findUser(ANA.id).language).toBe('es');
+    });
+
+    test('does not revert a profile edit from another phone', async () => {
+      const { server } = await relaunchInSpanish({ timeZone: 'Europe/Lisbon' });
+
+      expect(server.findUser(ANA.id).timeZone).toBe('Europe/Lisbon');
+    });
   });
 
   test('of the profile is that of the phone that started last', async () => {
