@@ -1,8 +1,9 @@
 import { LIMITS } from '@/constants/limits';
 import { hasStatus } from '@/lib/api/ApiError';
 import type { ApiClient } from '@/lib/api/client';
-import type { ChangeResult, RejectedResult } from '@/lib/api/types';
+import type { ChangeResult } from '@/lib/api/types';
 
+import type { Rejection } from './describeOutcome';
 import type { LocalDatabase } from './localDatabase';
 import { listUnsentChanges } from './localState';
 
@@ -10,7 +11,7 @@ import { listUnsentChanges } from './localState';
 export async function pushChanges(
   api: ApiClient,
   database: LocalDatabase,
-  onRejected: (results: RejectedResult[]) => void,
+  onRejected: (rejection: Rejection) => void,
 ): Promise<void> {
   let changes = listUnsentChanges(database.getState());
   let batchSize: number = LIMITS.batchSize;
@@ -27,7 +28,10 @@ export async function pushChanges(
       continue;
     }
     await database.applyResults(results);
-    onRejected(results.filter((result) => result.status === 'rejected'));
+    batch.forEach((change, index) => {
+      const result = results[index];
+      if (result?.status === 'rejected') onRejected({ change, code: result.code });
+    });
     changes = changes.slice(batch.length);
   }
 }

@@ -5,9 +5,11 @@ import type { Credentials } from '@/lib/api/types';
 import type { EditSource, ServiceContext } from '@/lib/services';
 
 import { type Coordinator, createCoordinator } from './coordinator';
+import { describeOutcome, type SyncOutcome } from './describeOutcome';
 import { exchangeChanges } from './exchange';
 import { subscribeToLiveUpdates } from './liveUpdates';
 import { createLocalDatabase, type LocalDatabase } from './localDatabase';
+import { createNotices } from './notices';
 
 export interface DeviceState {
   isConnected: boolean;
@@ -32,13 +34,14 @@ export async function openSession(
   { token, user }: Credentials,
   onUnauthorized: () => Promise<void>,
 ): Promise<Session> {
-  const { adapters, stores } = context;
+  const { adapters, stores, i18n } = context;
   const abortController = new AbortController();
   const api = createApiClient(adapters, { token, signal: abortController.signal, onUnauthorized });
   const database = createLocalDatabase(context, user);
+  const { showNotices, storeNotices, clearNotices } = createNotices(adapters, user.id);
   const coordinator = createCoordinator({
     clock: adapters.clock,
-    exchangeChanges: () => exchangeChanges(context, api, database),
+    exchangeChanges: () => exchangeChanges(api, database, reportOutcome),
     setOffline,
   });
   let deviceState: DeviceState = { isConnected: true, isActive: false };
@@ -50,6 +53,12 @@ export async function openSession(
   function setOffline(isOffline: boolean): void {
     if (abortController.signal.aborted) return;
     stores.syncStatus.setState({ isOffline: isOffline || !deviceState.isConnected });
+  }
+
+  async function reportOutcome(outcome: SyncOutcome): Promise<void> {
+    const sentences = describeOutcome(outcome, i18n.t);
+    if (sentences.length === 0) return;
+    await (deviceState.isActive ? showNotices(sentences) : storeNotices(sentences));
   }
 
   /** The server subscribes a socket to the household that its user has when it opens. */
@@ -64,6 +73,7 @@ export async function openSession(
 
   function setDeviceState(nextState: DeviceState): void {
     const wasRunning = isRunning();
+    if (nextState.isActive && !deviceState.isActive) void showNotices();
     deviceState = nextState;
     if (!deviceState.isConnected) setOffline(true);
     if (isRunning() === wasRunning) return;
@@ -87,11 +97,12 @@ export async function openSession(
       if (deviceState.isConnected) requestSync();
     },
 
-    close(options) {
+    async close(options) {
       abortController.abort();
       unsubscribeFromView();
       setDeviceState({ ...deviceState, isActive: false });
-      return database.close(options);
+      await database.close(options);
+      if (!options.keepsQueue) await clearNotices();
     },
   };
 }
