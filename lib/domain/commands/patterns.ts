@@ -16,6 +16,8 @@ import { upsertAssignment } from './assignments';
 
 const PREVIEW_DAYS = 14;
 
+type AppliedDates = Pick<Pattern, 'appliedStartDate' | 'appliedEndDate'>;
+
 export interface PatternDefinition {
   /** A saved pattern, or a new one to save. */
   pattern: Pick<Pattern, 'id' | 'name' | 'steps' | 'createdAt'>;
@@ -69,7 +71,7 @@ function truncateRange({ from, to }: DateRange, lastDate: LocalDate): DateRange 
 function upsertPattern(
   view: HouseholdView,
   { pattern, newShiftTypes = [] }: PatternDefinition,
-  appliedDates: Pick<Pattern, 'appliedStartDate' | 'appliedEndDate'>,
+  appliedDates: AppliedDates,
 ): Edit[] {
   const { id, name, steps, createdAt } = pattern;
   const owner = { householdId: view.household.id, ownerId: view.user.id };
@@ -85,36 +87,44 @@ function upsertPattern(
   ];
 }
 
-/** Saves the pattern without applying it. With changed steps it no longer counts as applied. */
-export function savePattern(view: HouseholdView, definition: PatternDefinition): Edit[] {
-  const saved = view.patterns.get(definition.pattern.id);
-  const unchanged = isDeepEqual(saved?.steps, definition.pattern.steps) ? saved : undefined;
-  return upsertPattern(view, definition, {
+/** With changed steps, a pattern no longer counts as applied. */
+function getAppliedDates(view: HouseholdView, { pattern }: PatternDefinition): AppliedDates {
+  const saved = view.patterns.get(pattern.id);
+  const unchanged = isDeepEqual(saved?.steps, pattern.steps) ? saved : undefined;
+  return {
     appliedStartDate: unchanged?.appliedStartDate ?? null,
     appliedEndDate: unchanged?.appliedEndDate ?? null,
-  });
+  };
+}
+
+/** Saves the pattern without applying it. */
+export function savePattern(view: HouseholdView, definition: PatternDefinition): Edit[] {
+  return upsertPattern(view, definition, getAppliedDates(view, definition));
 }
 
 /**
- * Saves the pattern and writes the viewer's assignments. The saved `appliedStartDate` is a date of
- * the first step, so it precedes `range.from` by `startStep` days.
+ * Saves the pattern and writes the viewer's assignments. The saved dates are those of the
+ * application that ends last, which an extension continues. `appliedStartDate` is a date of the
+ * first step, so it precedes `range.from` by `startStep` days.
  */
 export function applyPattern(view: HouseholdView, application: PatternApplication): Edit[] {
   validateApplication(application);
   const { pattern, range, keepManualEdits, startStep = 0 } = application;
   const { id, steps } = pattern;
-  const appliedStartDate = addDays(range.from, -startStep);
+  const cycleStart = addDays(range.from, -startStep);
   const assignmentEdits = listDates(range)
     .filter((date) => !(keepManualEdits && isManualEdit(view, date)))
     .map((date) => {
-      const shiftTypeId = steps[getStepIndex(appliedStartDate, date, steps.length)] ?? null;
+      const shiftTypeId = steps[getStepIndex(cycleStart, date, steps.length)] ?? null;
       return upsertAssignment(view, date, { shiftTypeId, source: 'pattern', patternId: id });
     });
 
-  return [
-    ...upsertPattern(view, application, { appliedStartDate, appliedEndDate: range.to }),
-    ...assignmentEdits,
-  ];
+  const savedDates = getAppliedDates(view, application);
+  const appliedDates =
+    savedDates.appliedEndDate !== null && savedDates.appliedEndDate > range.to
+      ? savedDates
+      : { appliedStartDate: cycleStart, appliedEndDate: range.to };
+  return [...upsertPattern(view, application, appliedDates), ...assignmentEdits];
 }
 
 export function previewPattern(

@@ -152,6 +152,18 @@ describe('planExtension', () => {
     expect(describeShifts(view, createRange('2028-02-24', 16))).toBe('LNN----MMLLNN---');
   });
 
+  test('continues from the end of the year after one of its weeks was applied again', () => {
+    const application = buildApplication('MMN-', { range: getDefaultPatternRange('2027-03-01') });
+    const yearView = applyToView(buildShiftView(), application);
+
+    const view = applyToView(yearView, { ...application, range: createRange('2027-04-02', 7) });
+
+    expect(planExtension(view.patterns.get(application.pattern.id))).toMatchObject({
+      range: { from: '2028-03-01' },
+      startStep: 2,
+    });
+  });
+
   test('stops at the last supported date', () => {
     const pattern = buildPattern({ appliedStartDate: '2099-01-01', appliedEndDate: '2099-11-30' });
 
