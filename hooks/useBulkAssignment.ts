@@ -2,12 +2,12 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { invertEdits } from '@/lib/domain/applyEdits';
 import { assignShift, clearAssignment } from '@/lib/domain/commands/assignments';
 import type { Edit } from '@/lib/domain/edits';
 import type { HouseholdView } from '@/lib/domain/householdView';
 import { getShiftChip, type ShiftChip } from '@/lib/domain/queries/month';
 import type { LocalDate } from '@/lib/domain/rows';
+import { invertEdits } from '@/lib/domain/undo';
 import { playSelectionHaptic, playWarningHaptic } from '@/lib/haptics';
 
 import { useSaveEdits } from './useSaveEdits';

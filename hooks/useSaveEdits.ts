@@ -2,8 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { invertEdits } from '@/lib/domain/applyEdits';
-import type { Edit } from '@/lib/domain/edits';
+import { planUndo } from '@/lib/domain/undo';
 import { playSuccessHaptic, playWarningHaptic } from '@/lib/haptics';
 import type { EditSource } from '@/lib/services';
 
@@ -23,11 +22,11 @@ export function useSaveEdits(): SaveEdits {
 
   return useCallback(
     async function saveEdits(source, { undoMessage, addsConflicts = false } = {}) {
-      let undoEdits: readonly Edit[] = [];
+      let undoEdits: EditSource = [];
       try {
         await commitEdits((view) => {
           const edits = typeof source === 'function' ? source(view) : source;
-          if (undoMessage !== undefined) undoEdits = invertEdits(view, edits);
+          undoEdits = planUndo(view, edits);
           return edits;
         });
       } catch {

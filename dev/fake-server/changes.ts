@@ -1,7 +1,8 @@
 import { LIMITS } from '@/constants/limits';
 import type { AcceptedStatus, ChangeResult, PendingChange } from '@/lib/api/types';
 import { TABLE_NAME_BY_ENTITY } from '@/lib/domain/edits';
-import type { IsoInstant, LocalDate, User } from '@/lib/domain/rows';
+import { mergeExcludedDates } from '@/lib/domain/excludedDates';
+import type { IsoInstant, User } from '@/lib/domain/rows';
 
 import { recomputeConflicts } from './conflicts';
 import {
@@ -32,12 +33,6 @@ interface WriteContext {
 
 function isSuperseded({ updatedAt }: WriteContext, storedRow: { updatedAt: IsoInstant }): boolean {
   return Date.parse(updatedAt) < Date.parse(storedRow.updatedAt);
-}
-
-function mergeDates(stored: LocalDate[], base: LocalDate[], edited: LocalDate[]): LocalDate[] {
-  const keptDates = stored.filter((date) => edited.includes(date) || !base.includes(date));
-  const addedDates = edited.filter((date) => !base.includes(date));
-  return [...new Set([...keptDates, ...addedDates])].sort();
 }
 
 function clearShiftType({ database, household }: WriteContext, shiftTypeId: string): void {
@@ -92,7 +87,7 @@ function upsertRow(
     'excludedDates' in storedRow &&
     'excludedDates' in payload
   ) {
-    const excludedDates = mergeDates(
+    const excludedDates = mergeExcludedDates(
       storedRow.excludedDates,
       baseExcludedDates,
       payload.excludedDates,

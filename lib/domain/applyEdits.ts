@@ -1,10 +1,4 @@
-import {
-  type Draft,
-  type Edit,
-  type Entity,
-  type RowByEntity,
-  TABLE_NAME_BY_ENTITY,
-} from './edits';
+import type { Draft, Edit, Entity, RowByEntity } from './edits';
 import type { HouseholdView, Table } from './householdView';
 
 /** The commit stamps `updatedAt`; no rule reads it. */
@@ -59,33 +53,4 @@ export function applyEdits(view: HouseholdView, edits: readonly Edit[]): Househo
     caregiverWindows: applyToTable('caregiverWindow', view.caregiverWindows, edits),
     conflicts: applyToTable('conflict', view.conflicts, edits),
   };
-}
-
-function invertEdit(view: HouseholdView, edit: Edit): Edit[] {
-  switch (edit.entity) {
-    case 'profile':
-      return [{ ...edit, row: view.user }];
-    case 'household':
-      return [{ ...edit, row: view.household }];
-    case 'conflict': {
-      const wasAcknowledged = view.conflicts.get(edit.row.id)?.state === 'acknowledged';
-      return [{ ...edit, row: { ...edit.row, state: wasAcknowledged ? 'acknowledged' : 'open' } }];
-    }
-    default: {
-      const { entity } = edit;
-      const id = edit.op === 'delete' ? edit.id : edit.row.id;
-      const row = view[TABLE_NAME_BY_ENTITY[entity]].get(id);
-      // TypeScript cannot correlate `entity` with the table that it selects.
-      if (row) return [{ entity, op: 'upsert', row } as Edit];
-      return edit.op === 'upsert' ? [{ entity, op: 'delete', id }] : [];
-    }
-  }
-}
-
-/**
- * Returns the edits that undo `edits`, given the `view` from before them. They run in reverse
- * order, so a restored row precedes the rows that refer to it.
- */
-export function invertEdits(view: HouseholdView, edits: readonly Edit[]): Edit[] {
-  return edits.flatMap((edit) => invertEdit(view, edit)).reverse();
 }

@@ -9,6 +9,7 @@ import {
 } from '../careWindows';
 import { DAY_MS, getWeekday } from '../dates';
 import type { Edit } from '../edits';
+import { addExcludedDates } from '../excludedDates';
 import type { HouseholdView } from '../householdView';
 import type { Interval } from '../intervals';
 import type { CaregiverWindow, LocalDate, LocalTime } from '../rows';
@@ -29,7 +30,7 @@ function setExcludedDates(window: CareWindow, excludedDates: LocalDate[]): Edit[
 
 /** Cancels the period of `window` that starts on `date`. */
 export function excludeDate(window: CareWindow, date: LocalDate): Edit[] {
-  const excludedDates = Array.from(new Set([...window.excludedDates, date])).sort();
+  const excludedDates = addExcludedDates(window.excludedDates, [date]);
   // At the limit, the earliest date makes room for the new one.
   return setExcludedDates(window, excludedDates.slice(-LIMITS.excludedDateCount));
 }

@@ -1,8 +1,9 @@
 import { addDays } from '../dates';
 import type { Draft, Edit } from '../edits';
+import { addExcludedDates } from '../excludedDates';
 import type { HouseholdView } from '../householdView';
 import { isEmpty } from '../intervals';
-import type { CalendarEvent } from '../rows';
+import type { CalendarEvent, LocalDate } from '../rows';
 import {
   type EventTiming,
   getFirstDate,
@@ -57,25 +58,39 @@ function upsertEvent(row: Draft<CalendarEvent>): Edit {
 }
 
 /** Returns "all" when `scope` selects every occurrence that the series has. */
-function resolveScope({ event, date }: Occurrence, scope: EditScope): EditScope {
+function resolveScope(
+  { event, date }: Pick<Occurrence, 'event' | 'date'>,
+  scope: EditScope,
+): EditScope {
   if (event.repeat.freq === 'none') return 'all';
   if (scope !== 'following') return scope;
   const earlierDates = listStartDates(event, { from: getFirstDate(event), to: addDays(date, -1) });
   return earlierDates.length === 0 ? 'all' : scope;
 }
 
+function endSeriesBefore(event: CalendarEvent, date: LocalDate): Edit[] {
+  const { freq, until } = event.repeat;
+  if (until !== null && until < date) return [];
+  return [upsertEvent({ ...event, repeat: { freq, until: addDays(date, -1) } })];
+}
+
+/** Edits the row in `view`, which the partner may have changed since `occurrence` was read. */
 export function deleteEvent(
   view: HouseholdView,
   occurrence: Occurrence,
   scope: EditScope = 'all',
 ): Edit[] {
-  const { event, date } = occurrence;
+  const { date } = occurrence;
+  const event = view.events.get(occurrence.event.id);
+  if (!event) return [];
   requireEditRights(view, event, event.ownerId);
-  switch (resolveScope(occurrence, scope)) {
+  switch (resolveScope({ event, date }, scope)) {
     case 'one':
-      return [upsertEvent({ ...event, excludedDates: [...event.excludedDates, date].sort() })];
+      return [
+        upsertEvent({ ...event, excludedDates: addExcludedDates(event.excludedDates, [date]) }),
+      ];
     case 'following':
-      return [upsertEvent({ ...event, repeat: { ...event.repeat, until: addDays(date, -1) } })];
+      return endSeriesBefore(event, date);
     case 'all':
       return [{ entity: 'event', op: 'delete', id: event.id }];
   }

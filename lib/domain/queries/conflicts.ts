@@ -1,6 +1,6 @@
 import { CONFLICT_HORIZON_DAYS } from '@/constants/limits';
 
-import { createRange, type DateRange } from '../dates';
+import { containsDate, createRange, type DateRange } from '../dates';
 import type { HouseholdView, Schedule, Table } from '../householdView';
 import { compareByStart, overlaps, subtractIntervals } from '../intervals';
 import { memoizeByIdentity } from '../memoize';
@@ -12,6 +12,9 @@ import {
   preventsChildcare,
 } from '../rules/busyTime';
 import { type DetectedConflict, detectConflicts } from '../rules/detection';
+import { listOccurrences } from '../rules/occurrences';
+import { listCarePeriods } from '../rules/windows';
+import { getDayInterval, getIntervalRange, getRangeInterval } from '../zones';
 
 export interface Conflict extends DetectedConflict {
   isAcknowledged: boolean;
@@ -52,10 +55,27 @@ export function listConflicts(view: HouseholdView, range: DateRange): Conflict[]
   });
 }
 
+/** Returns the conflicts that are dated within `range`, or reach into it in the viewer's zone. */
+export function listVisibleConflicts(view: HouseholdView, range: DateRange): Conflict[] {
+  const viewerInterval = getRangeInterval(range, view.user.timeZone);
+  const householdInterval = getRangeInterval(range, view.household.timeZone);
+  const firstDay = getDayInterval(range.from, view.user.timeZone);
+  // A conflict starts no earlier than its source does.
+  const sources = [...listOccurrences(view, firstDay), ...listCarePeriods(view, firstDay)];
+  const searchInterval = {
+    start: Math.min(...[viewerInterval, householdInterval, ...sources].map(({ start }) => start)),
+    end: Math.max(viewerInterval.end, householdInterval.end),
+  };
+  return listConflicts(view, getIntervalRange(searchInterval, view.household.timeZone)).filter(
+    ({ date, intervals }) =>
+      containsDate(range, date) || intervals.some((interval) => overlaps(interval, viewerInterval)),
+  );
+}
+
 /** Returns the conflicts of the 60 dates from `today`. All callers share one result per view. */
 export const listUpcomingConflicts = memoizeByIdentity(
   (view: HouseholdView, today: LocalDate): readonly Conflict[] =>
-    listConflicts(view, createRange(today, CONFLICT_HORIZON_DAYS)),
+    listVisibleConflicts(view, createRange(today, CONFLICT_HORIZON_DAYS)),
 );
 
 /** Returns the conflicts within `range` that `after` has and `before` lacks, or has shorter. */

@@ -5,7 +5,7 @@ import type { Assignment, LocalDate, Member } from '../rows';
 import { getAssignment } from '../rules/assignments';
 import type { BusyPeriod } from '../rules/busyTime';
 import { type Coverage, getCoverage } from '../rules/coverage';
-import { groupOccurrencesByDate, listOccurrences, type Occurrence } from '../rules/occurrences';
+import { groupOccurrencesByDate, type Occurrence } from '../rules/occurrences';
 import { listParticipants } from '../rules/participants';
 import { listShiftSegments } from '../rules/shifts';
 import {
@@ -14,9 +14,9 @@ import {
   listCaregiverPeriods,
   listCarePeriods,
 } from '../rules/windows';
-import { getDayInterval, getIntervalRange, toLocalMinute } from '../zones';
+import { getDayInterval, toLocalMinute } from '../zones';
 
-import { type Conflict, listConflicts } from './conflicts';
+import { type Conflict, listVisibleConflicts } from './conflicts';
 import { assignLanes, type Lane } from './lanes';
 import { getShiftChip, type ShiftChip } from './month';
 
@@ -61,27 +61,15 @@ function getBlockExtent({ item, startMinute, endMinute }: Block<BusyPeriod>): In
   return { start: startMinute, end: Math.max(endMinute, startMinute + minLength) };
 }
 
-function listDayConflicts(view: HouseholdView, date: LocalDate, day: Interval): Conflict[] {
-  const { timeZone } = view.household;
-  const householdDay = getDayInterval(date, timeZone);
-  // A conflict that reaches into the day starts no earlier than its source does.
-  const spans = [day, householdDay, ...listOccurrences(view, day), ...listCarePeriods(view, day)];
-  const start = Math.min(...spans.map((span) => span.start));
-  const end = Math.max(day.end, householdDay.end);
-  return listConflicts(view, getIntervalRange({ start, end }, timeZone)).filter(
-    (conflict) => conflict.date === date || conflict.intervals.some((item) => overlaps(item, day)),
-  );
-}
-
 /** Lays out `date` in the viewer's zone. */
 export function buildTimeline(view: HouseholdView, date: LocalDate): DayTimeline {
   const { timeZone } = view.user;
   const day = getDayInterval(date, timeZone);
   const occurrences = groupOccurrencesByDate(view, { from: date, to: date }).get(date) ?? [];
   const timedEvents = occurrences.filter(({ event }) => !event.allDay).sort(compareByStart);
-  const conflicts = listDayConflicts(view, date, day);
+  const conflicts = listVisibleConflicts(view, { from: date, to: date });
 
-  function position<Item>(item: Item, { start, end }: Interval): Block<Item> {
+  function createBlock<Item>(item: Item, { start, end }: Interval): Block<Item> {
     const startMinute = start <= day.start ? 0 : toLocalMinute(start, timeZone);
     const endMinute = end >= day.end ? MINUTES_PER_DAY : toLocalMinute(end, timeZone);
     return {
@@ -99,7 +87,7 @@ export function buildTimeline(view: HouseholdView, date: LocalDate): DayTimeline
       listParticipants(event, view.members).includes(member),
     );
     const periods = [...listShiftSegments(view, member.id, day), ...events];
-    const blocks = periods.map((period) => position(period, period));
+    const blocks = periods.map((period) => createBlock(period, period));
     return {
       member,
       assignment: getAssignment(view, member.id, date),
@@ -114,12 +102,12 @@ export function buildTimeline(view: HouseholdView, date: LocalDate): DayTimeline
     columns: view.members.map(buildColumn),
     allDayEvents: occurrences.filter(({ event }) => event.allDay),
     timedEvents,
-    careBlocks: listCarePeriods(view, day).map((period) => position(period, period)),
-    caregiverBlocks: listCaregiverPeriods(view, day).map((period) => position(period, period)),
+    careBlocks: listCarePeriods(view, day).map((period) => createBlock(period, period)),
+    caregiverBlocks: listCaregiverPeriods(view, day).map((period) => createBlock(period, period)),
     conflictBlocks: conflicts.flatMap((conflict) =>
       conflict.intervals
         .filter((interval) => overlaps(interval, day))
-        .map((interval) => position(conflict, interval)),
+        .map((interval) => createBlock(conflict, interval)),
     ),
     conflicts,
   };

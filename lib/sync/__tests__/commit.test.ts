@@ -8,11 +8,11 @@ import {
   LUIS,
 } from '@/dev/factories';
 import { restartTestPhone, startTestPhone, waitUntilIdle } from '@/dev/stand-ins/testPhone';
-import { invertEdits } from '@/lib/domain/applyEdits';
 import { excludeDate } from '@/lib/domain/commands/care';
 import { acknowledgeConflict, reopenConflict } from '@/lib/domain/commands/conflicts';
 import { applyPattern } from '@/lib/domain/commands/patterns';
 import { listUpcomingConflicts } from '@/lib/domain/queries/conflicts';
+import { invertEdits } from '@/lib/domain/undo';
 
 import {
   commit,

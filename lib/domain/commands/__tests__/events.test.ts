@@ -196,3 +196,39 @@ test.each([
 ])('deleting the second occurrence with scope %s leaves the others', (scope, expected) => {
   expect(listStarts(remove(buildEvent(WEEKLY), '2027-03-10', scope))).toEqual(expected);
 });
+
+describe('after the partner changed the series that an editor has open', () => {
+  const openedEvent = buildEvent({ ...SHARED_BY_LUIS, ...WEEKLY });
+  const occurrence = getOccurrence(openedEvent, TIME_ZONE, '2027-03-24');
+
+  test.each(['one', 'following'])(
+    'deleting with scope %s does not restore a deleted one',
+    (scope) => {
+      expect(deleteEvent(buildView(), occurrence, scope)).toEqual([]);
+    },
+  );
+
+  test('saving only this one does not restore a deleted one', () => {
+    const view = buildView();
+    const change = {
+      fields: toEventFields(view, occurrence),
+      occurrence,
+      scope: 'one',
+      newId: createId(),
+    };
+
+    expect(listStarts(applyEdits(view, saveEvent(view, change)))).toEqual(['03-24 10:00']);
+  });
+
+  test('deleting this and following does not extend one that ends earlier', () => {
+    const shortenedEvent = { ...openedEvent, repeat: { freq: 'weekly', until: '2027-03-03' } };
+
+    expect(listStarts(remove(shortenedEvent, '2027-03-24', 'following'))).toEqual(['03-03 10:00']);
+  });
+
+  test('deleting a date that is already skipped lists it once', () => {
+    const view = remove({ ...openedEvent, excludedDates: ['2027-03-24'] }, '2027-03-24', 'one');
+
+    expect(getLastRow(view).excludedDates).toEqual(['2027-03-24']);
+  });
+});

@@ -1,17 +1,20 @@
 import {
+  ANA,
   ANA_LATE,
   ANA_MORNING,
   ANA_NIGHT,
   buildCareNeed,
   buildEvent,
+  buildUser,
   buildViewWithShifts,
   LUIS_LATE,
   parseEventTimes,
 } from '@/dev/factories';
 
-import { applyEdits, invertEdits } from '../../applyEdits';
+import { applyEdits } from '../../applyEdits';
 import { overrideShiftTimes } from '../../commands/assignments';
 import { acknowledgeConflict, reopenConflict } from '../../commands/conflicts';
+import { invertEdits } from '../../undo';
 import { explainConflict, listUpcomingConflicts } from '../conflicts';
 
 const DATE = '2027-03-03';
@@ -38,6 +41,21 @@ test.each([
   ['2027-03-04', 0],
 ])('the 60 days from %s hold %i conflicts of 3 March', (today, conflictCount) => {
   expect(listUpcomingConflicts(buildGapView(), today)).toHaveLength(conflictCount);
+});
+
+test("last night's gap is upcoming on the date on which it ends", () => {
+  const view = buildViewWithShifts([[ANA_NIGHT, '2027-03-02']], {
+    members: [ANA],
+    careNeeds: [buildCareNeed({ start: '20:00', end: '08:00' })],
+  });
+
+  expect(listUpcomingConflicts(view, DATE)).toMatchObject([{ date: '2027-03-02' }]);
+});
+
+test("a gap is upcoming for a viewer whose date is ahead of the household's", () => {
+  const view = buildGapView({ user: buildUser({ timeZone: 'Asia/Tokyo' }) });
+
+  expect(listUpcomingConflicts(view, '2027-03-04')).toMatchObject([{ date: DATE }]);
 });
 
 describe('an acknowledgement', () => {
