@@ -28,6 +28,27 @@ const screenProjects = COLOUR_SCHEMES.flatMap((colorScheme) =>
   ),
 );
 
+export const API_SERVER = {
+  cwd: 'server',
+  command: [
+    `rm -f ${databasePath}*`,
+    'poetry run python manage.py migrate --verbosity 0',
+    `poetry run uvicorn config.asgi:application --port ${API_PORT} --lifespan off --log-level warning`,
+  ].join(' && '),
+  env: { DJANGO_SETTINGS_MODULE: 'dev.settings', DATABASE_URL: `sqlite:///${databasePath}` },
+  url: `${API_BASE_URL}/health`,
+  reuseExistingServer: !process.env.CI,
+};
+
+export const APP_SERVER = {
+  cwd: 'dev',
+  command: `npx expo start --port ${APP_PORT}`,
+  env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_API_PORT: String(API_PORT) },
+  url: APP_BASE_URL,
+  reuseExistingServer: !process.env.CI,
+  timeout: 180_000,
+};
+
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -46,25 +67,5 @@ export default defineConfig({
     launchOptions: { executablePath },
   },
   projects: [{ name: 'flows', testDir: 'e2e/flows' }, ...screenProjects],
-  webServer: [
-    {
-      cwd: 'server',
-      command: [
-        `rm -f ${databasePath}*`,
-        'poetry run python manage.py migrate --verbosity 0',
-        `poetry run uvicorn config.asgi:application --port ${API_PORT} --lifespan off --log-level warning`,
-      ].join(' && '),
-      env: { DJANGO_SETTINGS_MODULE: 'dev.settings', DATABASE_URL: `sqlite:///${databasePath}` },
-      url: `${API_BASE_URL}/health`,
-      reuseExistingServer: !process.env.CI,
-    },
-    {
-      cwd: 'dev',
-      command: `npx expo start --port ${APP_PORT}`,
-      env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_API_PORT: String(API_PORT) },
-      url: APP_BASE_URL,
-      reuseExistingServer: !process.env.CI,
-      timeout: 180_000,
-    },
-  ],
+  webServer: [API_SERVER, APP_SERVER],
 });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
+import { LIMITS } from '@/constants/limits';
 import { TIME_ZONE } from '@/dev/factories';
 import { fetchLatestCode } from '@/dev/mailbox';
 import { type ApiClient, createApiClient } from '@/lib/api/client';
@@ -77,6 +78,8 @@ export async function saveRows(
       payload: { ...row, updatedAt },
     })),
   );
-  const results = await member.api.pushChanges(changes);
-  expect(results.filter(({ status }) => status !== 'applied')).toEqual([]);
+  while (changes.length > 0) {
+    const results = await member.api.pushChanges(changes.splice(0, LIMITS.batchSize));
+    expect(results.filter(({ status }) => status !== 'applied')).toEqual([]);
+  }
 }
