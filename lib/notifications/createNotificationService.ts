@@ -1,15 +1,16 @@
 /** Keeps the phone's notifications in step with the view, one reconciliation at a time. */
+import type { PushPayload } from '@/lib/adapters/types';
 import type { HouseholdView } from '@/lib/domain/householdView';
 import type { Instant } from '@/lib/domain/zones';
 import { createFormatter } from '@/lib/formatting/createFormatter';
 import type { NotificationService, ServiceContext, Services } from '@/lib/services';
-import type { Alert } from '@/lib/stores/createStores';
+import type { Alert, SessionState } from '@/lib/stores/createStores';
 import { createMutex } from '@/lib/sync/mutex';
 
 import { isUnread } from './alerts';
 import { createAlertStorage } from './alertStorage';
 import { batchAlerts } from './batchAlerts';
-import { composeNotifications } from './composeNotifications';
+import { composeNotifications, type PlannedNotification } from './composeNotifications';
 import { createScheduler } from './createScheduler';
 import { detectAlerts, type ViewUpdate } from './detectAlerts';
 import { createPermissionManager } from './permission';
@@ -17,6 +18,10 @@ import { planAlerts } from './planAlerts';
 
 /** Waiting for a pause in the edits keeps the work off each tap, and makes one batch of them. */
 export const DEBOUNCE_MS = 3000;
+
+function hasHousehold(session: SessionState): boolean {
+  return session.status === 'signedIn' && session.user.householdId !== null;
+}
 
 export function createNotificationService(
   context: ServiceContext,
@@ -45,18 +50,22 @@ export function createNotificationService(
     }
   }
 
-  async function deliverAlerts(view: HouseholdView, alerts: Alert[], now: Instant): Promise<void> {
+  function buildNotifications(
+    view: HouseholdView,
+    alerts: Alert[],
+    now: Instant,
+  ): PlannedNotification[] {
     const { t, language } = i18n;
     const { uses24HourClock } = adapters.getDeviceLocale();
     const formatter = createFormatter({ t, language, uses24HourClock });
-    const batches = batchAlerts(view, alerts, now);
-    const notifications = composeNotifications(batches, { view, t, formatter });
-    await pushGateway.setChannelName(t('notifications.channelName'));
-    for (const { deliverAt, title, body, date } of notifications) {
-      if (deliverAt <= now) await pushGateway.send(view.user.id, { title, body, date });
+    return composeNotifications(batchAlerts(view, alerts, now), { view, t, formatter });
+  }
+
+  async function sendNotifications(userId: string, notifications: PushPayload[]): Promise<void> {
+    await pushGateway.setChannelName(i18n.t('notifications.channelName'));
+    for (const { title, body, date } of notifications) {
+      await pushGateway.send(userId, { title, body, date });
     }
-    const laterNotifications = notifications.filter(({ deliverAt }) => deliverAt > now);
-    await updateSchedule(laterNotifications, now);
   }
 
   /** Another phone's token is left alone: two phones would overwrite each other's forever. */
@@ -71,13 +80,20 @@ export function createNotificationService(
     const { view } = stores.replica.getState();
     if (view === null) return;
     const now = clock.now();
-    const { delivered, pending } = planAlerts(view, alerts, detectAlerts(updates, now), now);
-    updates = [];
+    const checkedUpdates = [...updates];
+    const { delivered, pending } = planAlerts(view, alerts, detectAlerts(checkedUpdates, now), now);
+    const notifications = isGranted ? buildNotifications(view, pending, now) : [];
+    const isDue = ({ deliverAt }: { deliverAt: Instant }) => deliverAt <= now;
+
+    // When sending fails, the updates stay, so the next reconciliation raises their alerts again.
+    if (isGranted) await sendNotifications(view.user.id, notifications.filter(isDue));
+    updates = updates.filter((update) => !checkedUpdates.includes(update));
 
     const markShown = (alert: Alert) =>
-      isGranted && alert.deliverAt <= now ? { ...alert, isRead: true } : alert;
+      isGranted && isDue(alert) ? { ...alert, isRead: true } : alert;
+    const laterNotifications = notifications.filter((notification) => !isDue(notification));
     try {
-      await (isGranted ? deliverAlerts(view, pending, now) : updateSchedule([], now));
+      await updateSchedule(laterNotifications, now);
     } finally {
       await alertStorage.save([...delivered, ...pending].map(markShown));
     }
@@ -114,12 +130,11 @@ export function createNotificationService(
     } else {
       updates = [];
     }
-    if (before && !after) clearNotifications();
     requestReconciliation();
   });
-  // A phone that has lost its cache has reminders but no view.
-  stores.session.subscribe(({ status }, previous) => {
-    if (previous.status === 'signedIn' && status === 'signedOut') clearNotifications();
+  // Not the view: a phone that has lost its cache has reminders but no view.
+  stores.session.subscribe((session, previous) => {
+    if (hasHousehold(previous) && !hasHousehold(session)) clearNotifications();
   });
   i18n.on('languageChanged', requestReconciliation);
 
@@ -140,8 +155,8 @@ export function createNotificationService(
         );
       }),
 
-    setActive(value) {
-      isActive = value;
+    setActive(isNowActive) {
+      isActive = isNowActive;
       if (isActive) void runTask(() => Promise.all([refreshPermission(), alertStorage.load()]));
       if (isActive || cancelTimer) requestReconciliation();
     },

@@ -1,12 +1,16 @@
 import {
+  ANA,
   ANA_LATE,
+  ANA_NIGHT,
   buildAssignment,
+  buildCareNeed,
   buildEvent,
   buildPattern,
   buildShift,
   LUIS,
   LUIS_LATE,
   parseEventTimes,
+  parseLocal,
 } from '@/dev/factories';
 import { acknowledgeConflict, reopenConflict } from '@/lib/domain/commands/conflicts';
 import { applyPattern, getDefaultPatternRange } from '@/lib/domain/commands/patterns';
@@ -135,6 +139,21 @@ describe('conflicts', () => {
     );
 
     expect(listDeliveredTitles(phone)).toEqual(['2 new conflicts']);
+  });
+
+  test("a gap that opens during last night's care need notifies", async () => {
+    const phone = await startNotifiedPhone({
+      now: parseLocal('2027-03-03 01:00'),
+      rows: {
+        members: [ANA],
+        shiftTypes: [ANA_NIGHT],
+        careNeeds: [buildCareNeed({ start: '20:00', end: '08:00' })],
+      },
+    });
+
+    await commitAndPause(phone, upsert('assignment', buildShift(ANA_NIGHT, '2027-03-02')));
+
+    expect(listDeliveredTitles(phone)).toEqual(['Nobody is free']);
   });
 
   test('nothing is sent with conflicts turned off', async () => {

@@ -1,5 +1,10 @@
 import { ANA, buildShift, LUIS, LUIS_LATE, parseLocal } from '@/dev/factories';
-import { launchTestPhone, restartTestPhone, waitUntilIdle } from '@/dev/stand-ins/testPhone';
+import {
+  launchTestPhone,
+  restartTestPhone,
+  startTestPhone,
+  waitUntilIdle,
+} from '@/dev/stand-ins/testPhone';
 import { commit, listStoredKeys, listToasts, upsert } from '@/lib/sync/__tests__/helpers';
 
 import { refreshInBackground } from '../refreshInBackground';
@@ -79,6 +84,17 @@ test.each(['signOut', 'leaveHousehold', 'deleteAccount'])(
   },
 );
 
+test('leaving on another phone cancels the reminders of a phone that lost its cache', async () => {
+  const phone = await startClosedPhone(REMINDER_ROWS);
+  phone.adapters.storage.values.delete(`replica/${ANA.id}/header`);
+  const otherPhone = await startTestPhone({ server: phone.server, clock: phone.clock });
+  await otherPhone.services.account.leaveHousehold();
+
+  await restartTestPhone(phone);
+
+  expect(listScheduledTimes(phone)).toEqual([]);
+});
+
 describe('a failing gateway', () => {
   async function startFailingPhone() {
     const phone = await startNotifiedPhone();
@@ -104,6 +120,16 @@ describe('a failing gateway', () => {
 
     expect(listScheduledTimes(phone)).toEqual([REMINDER_TIME]);
   });
+});
+
+test('a warning that the gateway refused is sent by the next reconciliation', async () => {
+  const phone = await startNotifiedPhone({ rows: CARE_ROWS });
+  jest.spyOn(phone.adapters.pushGateway, 'send').mockRejectedValueOnce(new Error('Refused.'));
+  await commitAndPause(phone, assignLate());
+
+  await phone.services.notifications.reconcile();
+
+  expect(listDeliveredTitles(phone)).toEqual(['Nobody is free']);
 });
 
 describe('the background task', () => {
