@@ -6,8 +6,6 @@ import type { Edit } from '@/lib/domain/edits';
 import type { HouseholdView } from '@/lib/domain/householdView';
 import type { HolidayQuery, Stores } from '@/lib/stores/createStores';
 
-export type { OnboardingProfile };
-
 /** Edits, or a function that builds them from the view as every earlier commit has left it. */
 export type EditSource = readonly Edit[] | ((view: HouseholdView) => readonly Edit[]);
 

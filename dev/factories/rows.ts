@@ -27,7 +27,7 @@ export function createId(): string {
   return `${ID_PREFIX}-0000-4000-8000-${idCount.toString(16).padStart(12, '0')}`;
 }
 
-export const HOUSEHOLD_ID = createId();
+const HOUSEHOLD_ID = createId();
 export const ANA: Member = {
   id: createId(),
   displayName: 'Ana',

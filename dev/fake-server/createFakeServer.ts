@@ -23,7 +23,7 @@ import {
 } from './database';
 import { type FakeRequest, type FakeResponse, routeRequest } from './routes';
 
-export interface LiveListener {
+interface LiveListener {
   onChange(): void;
   onClose(): void;
 }
@@ -52,7 +52,7 @@ export function createFakeServer(clock: Database['clock']): FakeServer {
   const subscriptions = new Set<() => void>();
 
   function notifySubscribers(): void {
-    subscriptions.forEach((notify) => notify());
+    subscriptions.forEach((notifyListener) => notifyListener());
   }
 
   function findTokenHousehold(token: string) {
@@ -70,18 +70,18 @@ export function createFakeServer(clock: Database['clock']): FakeServer {
     subscribe(token, { onChange, onClose }) {
       const household = findTokenHousehold(token);
       let notifiedAt: Instant | undefined;
-      function notify(): void {
+      function notifyListener(): void {
         if (!household || household !== findTokenHousehold(token)) {
-          subscriptions.delete(notify);
+          subscriptions.delete(notifyListener);
           onClose();
         } else if (household.syncedAt !== notifiedAt) {
           notifiedAt = household.syncedAt;
           onChange();
         }
       }
-      subscriptions.add(notify);
-      notify();
-      return () => subscriptions.delete(notify);
+      subscriptions.add(notifyListener);
+      notifyListener();
+      return () => subscriptions.delete(notifyListener);
     },
 
     seedHousehold(rows) {

@@ -14,7 +14,7 @@ export interface StoredHousehold {
   membershipChangedAt: Instant;
 }
 
-export interface StoredRow<Name extends TableName = TableName> {
+interface StoredRow<Name extends TableName = TableName> {
   tableName: Name;
   row: RowByTable[Name];
   syncedAt: Instant;

@@ -9,7 +9,7 @@ export interface RecordedNotification extends PushPayload {
   at: Instant;
 }
 
-export interface Recording {
+interface Recording {
   permission: NotificationPermission;
   /** What the user answers to the system's prompt. */
   promptAnswer: 'granted' | 'denied';

@@ -7,8 +7,8 @@ import type { Adapters, LiveSocket } from '@/lib/adapters/types';
 import { openFakeSocket } from './fakeSocket';
 import { createObservableFlag } from './observableFlag';
 
-/** Answers a request in place of the server. `forward` lets the server process it. */
-type Interceptor = (forward: () => FakeResponse) => FakeResponse | Promise<FakeResponse>;
+/** Answers a request in place of the server. `forwardRequest` lets the server process it. */
+type Interceptor = (forwardRequest: () => FakeResponse) => FakeResponse | Promise<FakeResponse>;
 
 /** One phone's connection to a fake server. A route is written as in `POST /changes`. */
 export interface FakeNetwork {
@@ -39,7 +39,7 @@ export function createFakeNetwork(server: FakeServer): FakeNetwork {
   const connection = createObservableFlag(true);
   const requests: FakeRequest[] = [];
   const openSockets = new Set<LiveSocket>();
-  const interceptors: { route: string; intercept: Interceptor }[] = [];
+  const interceptors: { route: string; interceptRequest: Interceptor }[] = [];
   let isServerReachable = true;
 
   const isOnline = () => connection.get() && isServerReachable;
@@ -50,16 +50,20 @@ export function createFakeNetwork(server: FakeServer): FakeNetwork {
 
   function takeInterceptor(route: string): Interceptor | undefined {
     const index = interceptors.findIndex((interceptor) => interceptor.route === route);
-    return index === -1 ? undefined : interceptors.splice(index, 1)[0]?.intercept;
+    return index === -1 ? undefined : interceptors.splice(index, 1)[0]?.interceptRequest;
   }
 
   const httpAdapter: AxiosAdapter = async (config) => {
     const request = toFakeRequest(config);
     requests.push(request);
     if (!isOnline()) throw new Error('Network Error');
-    const forward = () => server.handleRequest(request);
-    const intercept = takeInterceptor(request.route);
-    const { status, body, headers = {} } = intercept ? await intercept(forward) : forward();
+    const forwardRequest = () => server.handleRequest(request);
+    const interceptRequest = takeInterceptor(request.route);
+    const {
+      status,
+      body,
+      headers = {},
+    } = interceptRequest ? await interceptRequest(forwardRequest) : forwardRequest();
     return { status, statusText: '', headers, config, data: JSON.stringify(body) ?? '' };
   };
 
@@ -91,26 +95,26 @@ export function createFakeNetwork(server: FakeServer): FakeNetwork {
     },
 
     respondOnce(route, response) {
-      interceptors.push({ route, intercept: () => response });
+      interceptors.push({ route, interceptRequest: () => response });
     },
 
     dropNextResponse(route) {
-      const intercept: Interceptor = (forward) => {
-        forward();
+      const interceptRequest: Interceptor = (forwardRequest) => {
+        forwardRequest();
         throw new Error('Network Error');
       };
-      interceptors.push({ route, intercept });
+      interceptors.push({ route, interceptRequest });
     },
 
     holdNextResponse(route) {
       const isReleased = createObservableFlag(false);
-      const intercept: Interceptor = (forward) => {
-        const response = forward();
+      const interceptRequest: Interceptor = (forwardRequest) => {
+        const response = forwardRequest();
         return new Promise((resolve) =>
           isReleased.subscribe((value) => value && resolve(response)),
         );
       };
-      interceptors.push({ route, intercept });
+      interceptors.push({ route, interceptRequest });
       return { release: () => isReleased.set(true) };
     },
   };

@@ -27,7 +27,6 @@ export function createMemoryStorage(): MemoryStorage {
     writtenKeys,
     getAllKeys: async () => [...values.keys()].sort(),
     getItem: async (key) => values.get(key) ?? null,
-    setItem: (key, value) => multiSet([[key, value]]),
     multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
     multiSet,
     multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),

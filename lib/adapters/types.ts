@@ -11,7 +11,6 @@ export type Unsubscribe = () => void;
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
   getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
   multiGet(keys: readonly string[]): Promise<readonly [string, string | null][]>;
   multiSet(entries: [string, string][]): Promise<void>;
   multiRemove(keys: readonly string[]): Promise<void>;

@@ -38,7 +38,7 @@ export interface ApiClient {
 
 interface ApiClientOptions {
   token?: string;
-  /** Aborting it rejects every request, including one whose response is on its way. */
+  /** Aborting it rejects every request, including one that is in flight. */
   signal?: AbortSignal;
   /** Awaited before a request rejects with status 401. */
   onUnauthorized?: () => Promise<void>;

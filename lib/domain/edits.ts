@@ -23,7 +23,7 @@ export interface RowByEntity {
 }
 
 export type Entity = keyof RowByEntity;
-export type DeletableEntity = Exclude<Entity, 'profile' | 'household' | 'conflict'>;
+type DeletableEntity = Exclude<Entity, 'profile' | 'household' | 'conflict'>;
 
 /** The table of `HouseholdView` that holds each entity. */
 export const TABLE_NAME_BY_ENTITY = {
@@ -41,11 +41,11 @@ export type TableEntity = keyof typeof TABLE_NAME_BY_ENTITY;
 /** A row without the fields that committing an edit fills in. */
 export type Draft<Row> = Omit<Row, 'updatedAt' | 'deleted'>;
 
-export type UpsertEdit = {
+type UpsertEdit = {
   [Name in Entity]: { entity: Name; op: 'upsert'; row: Draft<RowByEntity[Name]> };
 }[Entity];
 
-export interface DeleteEdit {
+interface DeleteEdit {
   entity: DeletableEntity;
   op: 'delete';
   id: string;

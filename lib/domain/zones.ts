@@ -20,7 +20,7 @@ import type { IsoInstant, LocalDate, LocalTime } from './rows';
 export type Instant = number;
 
 /** A local date and time, encoded as the instant at which a UTC clock shows them. */
-export type WallClock = number;
+type WallClock = number;
 
 /** No zone changes its offset twice within this long, in the supported years. */
 const SPAN_MS = 6 * DAY_MS;
@@ -73,8 +73,8 @@ export function fromWallClock(wallClock: WallClock, timeZone: string): Instant {
     return wallClock - earlierOffset;
   }
   const laterOffset = getOffset(timeZone, wallClock + DAY_MS);
-  const exists = getOffset(timeZone, wallClock - laterOffset) === laterOffset;
-  return wallClock - (exists ? laterOffset : earlierOffset);
+  const timeExists = getOffset(timeZone, wallClock - laterOffset) === laterOffset;
+  return wallClock - (timeExists ? laterOffset : earlierOffset);
 }
 
 export function toInstant(date: LocalDate, time: LocalTime, timeZone: string): Instant {
@@ -93,7 +93,7 @@ export function toLocalTime(instant: Instant, timeZone: string): LocalTime {
   return fromMinuteOfDay(toLocalMinute(instant, timeZone));
 }
 
-/** Formats `instant` to the second, as the server does. */
+/** Formats `instant` without its milliseconds. */
 export function toIsoInstant(instant: Instant): IsoInstant {
   return `${new Date(instant).toISOString().slice(0, 19)}Z`;
 }

@@ -1,4 +1,4 @@
-/** Keeps the phone's notifications in step with the view, one reconciliation at a time. */
+/** Reconciles the phone's notifications with the view, one reconciliation at a time. */
 import type { PushPayload } from '@/lib/adapters/types';
 import type { HouseholdView } from '@/lib/domain/householdView';
 import type { Instant } from '@/lib/domain/zones';
@@ -68,7 +68,7 @@ export function createNotificationService(
     }
   }
 
-  /** Another phone's token is left alone: two phones would overwrite each other's forever. */
+  /** Another phone's token is kept: two phones would overwrite each other's forever. */
   async function storeMissingToken({ user }: HouseholdView): Promise<void> {
     if (hasCheckedToken) return;
     hasCheckedToken = true;

@@ -19,7 +19,7 @@ export interface ViewUpdate {
   isPull: boolean;
 }
 
-/** An acknowledged conflict reopens when its times change. Undoing the acknowledgement is no news. */
+/** An acknowledged conflict reopens when its times change. Undoing it raises no alert. */
 function detectConflictAlerts(before: HouseholdView, after: HouseholdView, now: Instant) {
   const earlier = new Map(listOwnConflicts(before, now).map((item) => [item.fingerprint, item]));
   return listOwnConflicts(after, now)

@@ -20,7 +20,7 @@ export interface Reminder {
 }
 
 /** Returns null when the viewer gets no reminder of `occurrence`. */
-export function getReminder(view: HouseholdView, occurrence: Occurrence): Reminder | null {
+function getReminder(view: HouseholdView, occurrence: Occurrence): Reminder | null {
   const { event, date, start } = occurrence;
   if (event.reminderMinutes === null) return null;
   if (!listParticipants(event, view.members).some(({ id }) => id === view.user.id)) return null;

@@ -23,13 +23,13 @@ export type ViewUpdateCause =
   | 'cleared';
 
 /** `subscribe((state, previousState) => …)` observes each update of the view with its cause. */
-export interface ReplicaState {
+interface ReplicaState {
   /** Null without a household, and until the first pull or the cache has been read. */
   view: HouseholdView | null;
   cause: ViewUpdateCause;
 }
 
-export interface SyncStatusState {
+interface SyncStatusState {
   /** True without a network, and while the server is slow or unreachable. */
   isOffline: boolean;
   lastSyncedAt: Instant | null;
@@ -62,7 +62,7 @@ export interface Alert {
   isRead: boolean;
 }
 
-export interface NotificationState {
+interface NotificationState {
   permission: NotificationPermission;
   alerts: readonly Alert[];
 }
@@ -76,7 +76,7 @@ export interface HolidayQuery {
 }
 
 /** The loaded holidays by `getHolidayKey`. */
-export type HolidayState = Record<string, readonly Holiday[]>;
+type HolidayState = Record<string, readonly Holiday[]>;
 
 export function getHolidayKey({ country, region, year, language }: HolidayQuery): string {
   return `${country}/${region ?? ''}/${year}/${language}`;

@@ -15,12 +15,12 @@ export function createAccountService(
 
   /** Runs `operation` on an empty queue, because a pending change belongs to one household. */
   async function changeMembership(
-    operation: (session: Session, sync: () => Promise<void>) => Promise<void>,
+    operation: (session: Session, runSync: () => Promise<void>) => Promise<void>,
   ): Promise<void> {
     const session = await sessions.getSession();
-    await session.coordinator.runExclusive(async (sync) => {
-      while (session.database.getState().queue.length > 0) await sync();
-      await operation(session, sync);
+    await session.coordinator.runExclusive(async (runSync) => {
+      while (session.database.getState().queue.length > 0) await runSync();
+      await operation(session, runSync);
     });
   }
 
@@ -33,15 +33,15 @@ export function createAccountService(
     },
 
     createHousehold: (profile) =>
-      changeMembership(async ({ api }, sync) => {
+      changeMembership(async ({ api }, runSync) => {
         await api.createHousehold(profile);
-        await sync();
+        await runSync();
       }),
 
     joinHousehold: (inviteCode, profile) =>
-      changeMembership(async ({ api }, sync) => {
+      changeMembership(async ({ api }, runSync) => {
         await api.joinHousehold(inviteCode, profile);
-        await sync();
+        await runSync();
       }),
 
     leaveHousehold: () =>
@@ -53,7 +53,7 @@ export function createAccountService(
     async renewInviteCode() {
       const { api, coordinator } = await sessions.getSession();
       await api.renewInviteCode();
-      await coordinator.runExclusive((sync) => sync());
+      await coordinator.runExclusive((runSync) => runSync());
     },
 
     async deleteAccount() {

@@ -17,8 +17,8 @@ interface CoordinatorOptions {
 export interface Coordinator {
   /** Resolves after a run that began after this call, or at once during a `Retry-After` delay. */
   requestSync(): Promise<void>;
-  /** Runs `operation`, which calls `sync` as it needs, while no other run is in progress. */
-  runExclusive(operation: (sync: () => Promise<void>) => Promise<void>): Promise<void>;
+  /** Runs `operation`, which calls `runSync` as it needs, while no other run is in progress. */
+  runExclusive(operation: (runSync: () => Promise<void>) => Promise<void>): Promise<void>;
   /** Turns the retries and the poll on or off. */
   setTimersEnabled(isEnabled: boolean): void;
 }
@@ -49,7 +49,7 @@ export function createCoordinator({
     cancelTimer = clock.startTimer(() => void requestSync(), getRemainingThrottleMs() + delayMs);
   }
 
-  async function sync(): Promise<void> {
+  async function runSync(): Promise<void> {
     const cancelSlowTimer = clock.startTimer(() => setOffline(true), SLOW_RUN_THRESHOLD_MS);
     try {
       await exchangeChanges();
@@ -70,15 +70,15 @@ export function createCoordinator({
     waitingRun ??= runExclusive(async () => {
       waitingRun = null;
       if (getRemainingThrottleMs() > 0) scheduleNextRun();
-      // `sync` has reported the failure and scheduled the retry.
-      else await sync().catch(() => undefined);
+      // `runSync` has reported the failure and scheduled the retry.
+      else await runSync().catch(() => undefined);
     });
     return waitingRun;
   }
 
   return {
     requestSync,
-    runExclusive: (operation) => runExclusive(() => operation(sync)),
+    runExclusive: (operation) => runExclusive(() => operation(runSync)),
     setTimersEnabled(isEnabled) {
       areTimersEnabled = isEnabled;
       scheduleNextRun();

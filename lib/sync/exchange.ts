@@ -20,14 +20,18 @@ export async function exchangeChanges(
     outcome.hasSupersededChanges = statuses.includes('superseded');
   }
 
+  async function sendChanges(): Promise<void> {
+    try {
+      await pushChanges(api, database, (rejection) => outcome.rejections.push(rejection));
+    } catch (error) {
+      // A batch that the server cannot process must not hide the partner's edits.
+      if (hasStatus(error, 400, 413, 500)) await confirmChanges();
+      throw error;
+    }
+  }
+
   try {
-    await pushChanges(api, database, (rejection) => outcome.rejections.push(rejection)).catch(
-      async (error: unknown) => {
-        // A batch that the server cannot process must not hide the partner's edits.
-        if (hasStatus(error, 400, 413, 500)) await confirmChanges();
-        throw error;
-      },
-    );
+    await sendChanges();
     await confirmChanges();
   } finally {
     await reportOutcome(outcome);

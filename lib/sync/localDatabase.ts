@@ -1,4 +1,4 @@
-/** Holds one user's `LocalState`, and keeps the storage and the stores in step with it. */
+/** Holds one user's `LocalState`, and updates the storage and the stores from it. */
 import isDeepEqual from 'fast-deep-equal';
 
 import { describeError } from '@/lib/api/describeError';

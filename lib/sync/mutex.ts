@@ -1,5 +1,5 @@
 /** Runs `task` after every task passed before it has settled. */
-export type RunExclusive = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type RunExclusive = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 export function createMutex(): RunExclusive {
   let lastTask: Promise<unknown> = Promise.resolve();

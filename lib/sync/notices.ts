@@ -9,7 +9,7 @@ import { createMutex } from './mutex';
 const noticesSchema = z.array(z.string());
 
 interface Notices {
-  /** Shows the stored sentences and `sentences` in one toast, because a toast hides the last. */
+  /** Shows the stored sentences and `sentences` in one toast, since toasts replace each other. */
   showNotices(sentences?: readonly string[]): Promise<void>;
   /** Keeps `sentences` for the next `showNotices`. */
   storeNotices(sentences: readonly string[]): Promise<void>;

@@ -1,4 +1,4 @@
-/** The stored queue of one user. Each change has its own key, so damage to one spares the others. */
+/** The stored queue of one user. Each change has its own key, so a corrupt value loses only one. */
 import { z } from 'zod';
 
 import type { KeyValueStorage } from '@/lib/adapters/types';
@@ -14,7 +14,7 @@ import { pendingChangeSchema } from '@/lib/storage/rowSchemas';
 
 const entrySchema = z.object({ sequence: z.number(), change: pendingChangeSchema });
 
-export interface QueueStorage {
+interface QueueStorage {
   /** Returns the changes in commit order, and the ids of those that are unreadable. */
   read(): Promise<{ changes: PendingChange[]; unreadableIds: string[] }>;
   append(changes: readonly PendingChange[]): Promise<void>;

@@ -15,6 +15,7 @@ import type { Replica } from './replica';
 import { buildTables, type RowByTable, TABLE_NAMES, type TableName } from './tables';
 
 const KEY_PREFIX = 'replica/';
+/** One shard for each value of the last hexadecimal digit of a row's UUID. */
 const SHARD_COUNT = 16;
 const SHARD_INDEXES = Array.from({ length: SHARD_COUNT }, (_, index) => index);
 
@@ -29,7 +30,7 @@ const rowSchemas: { [Name in TableName]: Validator<RowByTable[Name]> } = ROW_SCH
 
 type AnyTable = Table<RowByTable[TableName]>;
 
-export interface ReplicaCache {
+interface ReplicaCache {
   /** Returns null when any part is missing or damaged. */
   read(): Promise<Replica | null>;
   /** Writes the shards that changed since the last read or write, then the header. */
@@ -37,9 +38,8 @@ export interface ReplicaCache {
   clear(): Promise<void>;
 }
 
-/** The last hexadecimal digit of a UUID is uniformly distributed. */
 function getShardIndex(id: string): number {
-  return Number.parseInt(id.slice(-1), SHARD_COUNT) || 0;
+  return Number.parseInt(id.slice(-1), 16) || 0;
 }
 
 function listChangedShardIndexes(table: AnyTable, storedTable: AnyTable): number[] {

@@ -17,6 +17,8 @@ export interface DeviceState {
   isActive: boolean;
 }
 
+export const INITIAL_DEVICE_STATE: DeviceState = { isConnected: true, isActive: false };
+
 export interface Session {
   token: string;
   api: ApiClient;
@@ -25,7 +27,7 @@ export interface Session {
   commitEdits(source: EditSource): Promise<void>;
   /** Polls, retries and listens to the socket only while the device is connected and active. */
   setDeviceState(deviceState: DeviceState): void;
-  /** Stops all activity and discards the responses that are still on their way. */
+  /** Stops all activity and discards the responses to requests in flight. */
   close(options: { keepsQueue: boolean }): Promise<void>;
 }
 
@@ -44,8 +46,8 @@ export async function openSession(
     exchangeChanges: () => exchangeChanges(api, database, reportOutcome),
     setOffline,
   });
-  let deviceState: DeviceState = { isConnected: true, isActive: false };
-  let live: { householdId: string; unsubscribe: Unsubscribe } | null = null;
+  let deviceState = INITIAL_DEVICE_STATE;
+  let liveSubscription: { householdId: string; unsubscribe: Unsubscribe } | null = null;
 
   const isRunning = () => deviceState.isConnected && deviceState.isActive;
   const requestSync = () => void coordinator.requestSync();
@@ -64,9 +66,9 @@ export async function openSession(
   /** The server subscribes a socket to the household that its user has when it opens. */
   function updateLiveSubscription(): void {
     const householdId = isRunning() ? database.getState().replica?.household.id : undefined;
-    if (householdId === live?.householdId) return;
-    live?.unsubscribe();
-    live = householdId
+    if (householdId === liveSubscription?.householdId) return;
+    liveSubscription?.unsubscribe();
+    liveSubscription = householdId
       ? { householdId, unsubscribe: subscribeToLiveUpdates(adapters, token, requestSync) }
       : null;
   }

@@ -5,7 +5,7 @@ import type { ServiceContext } from '@/lib/services';
 import { clearCredentials, readCredentials, writeCredentials } from './credentialStorage';
 import { publishSignedOut } from './localState';
 import { createMutex } from './mutex';
-import { type DeviceState, openSession, type Session } from './session';
+import { type DeviceState, INITIAL_DEVICE_STATE, openSession, type Session } from './session';
 
 export interface SessionManager {
   /** Returns the open session, or null, once the transitions in progress have finished. */
@@ -22,7 +22,7 @@ export function createSessionManager(context: ServiceContext): SessionManager {
   const { adapters, stores, i18n } = context;
   const runExclusive = createMutex();
   let session: Session | null = null;
-  let deviceState: DeviceState = { isConnected: true, isActive: false };
+  let deviceState = INITIAL_DEVICE_STATE;
 
   async function handleUnauthorized(): Promise<void> {
     await endSession({ keepsQueue: true });

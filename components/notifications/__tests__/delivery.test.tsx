@@ -12,7 +12,7 @@ import {
   waitForPause,
   WEDNESDAY,
 } from '@/lib/notifications/__tests__/helpers';
-import { remove, upsert } from '@/lib/sync/__tests__/helpers';
+import { buildDelete, buildUpsert } from '@/lib/sync/__tests__/helpers';
 
 import { renderWithPermission } from './helpers';
 
@@ -70,14 +70,14 @@ describe('without permission', () => {
   test('an update goes when its conflict resolves', async () => {
     const phone = await renderWithNewConflict();
 
-    await waitForSync(() => commitAndPause(phone, remove('assignment', assignLate().row)));
+    await waitForSync(() => commitAndPause(phone, buildDelete('assignment', assignLate().row)));
 
     expect(screen.queryByText('1 new update')).toBeNull();
   });
 
   test("the partner's change is listed", async () => {
     const phone = await renderWithPermission('/', 'denied', CARE_ROWS);
-    const change = upsert('assignment', buildShift(LUIS_LATE, '2027-03-05'));
+    const change = buildUpsert('assignment', buildShift(LUIS_LATE, '2027-03-05'));
     await waitForSync(() => commitAsPartner(phone, change));
 
     await pressControl('View');

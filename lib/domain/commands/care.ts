@@ -31,7 +31,7 @@ function setExcludedDates(window: CareWindow, excludedDates: LocalDate[]): Edit[
 /** Cancels the period of `window` that starts on `date`. */
 export function excludeDate(window: CareWindow, date: LocalDate): Edit[] {
   const excludedDates = addExcludedDates(window.excludedDates, [date]);
-  // At the limit, the earliest date makes room for the new one.
+  // At the limit, the earliest date is dropped.
   return setExcludedDates(window, excludedDates.slice(-LIMITS.excludedDateCount));
 }
 

@@ -65,8 +65,6 @@ export const ROTATION_PRESETS = [
   { id: 'noShifts', sequence: '-', shifts: [] },
 ] as const satisfies readonly PresetDefinition[];
 
-export type RotationPreset = (typeof ROTATION_PRESETS)[number];
-
 export interface ResolvedPreset {
   steps: (string | null)[];
   /** The type of each of the preset's shifts, reused or new. */

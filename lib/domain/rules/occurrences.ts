@@ -33,9 +33,12 @@ export interface Occurrence extends Interval {
 
 /** Returns the wall-clock times of the first occurrence, which an all-day event stores directly. */
 const getFirstWallClock = memoizeByIdentity((event: EventTiming): Interval => {
-  const convert = (instant: number) =>
+  const convertInstant = (instant: number) =>
     event.allDay ? instant : toWallClock(instant, event.timeZone);
-  return { start: convert(Date.parse(event.start)), end: convert(Date.parse(event.end)) };
+  return {
+    start: convertInstant(Date.parse(event.start)),
+    end: convertInstant(Date.parse(event.end)),
+  };
 });
 
 /** Returns the local start date of the first occurrence, even if that one is excluded. */
@@ -49,12 +52,12 @@ export function getOccurrenceInterval(
   date: LocalDate,
   allDayTimeZone: string,
 ): Interval {
-  const shift = countDaysBetween(getFirstDate(event), date) * DAY_MS;
+  const offsetMs = countDaysBetween(getFirstDate(event), date) * DAY_MS;
   const first = getFirstWallClock(event);
   const timeZone = event.allDay ? allDayTimeZone : event.timeZone;
   return {
-    start: fromWallClock(first.start + shift, timeZone),
-    end: fromWallClock(first.end + shift, timeZone),
+    start: fromWallClock(first.start + offsetMs, timeZone),
+    end: fromWallClock(first.end + offsetMs, timeZone),
   };
 }
 

@@ -15,7 +15,7 @@ import {
 import { acknowledgeConflict, reopenConflict } from '@/lib/domain/commands/conflicts';
 import { applyPattern, getDefaultPatternRange } from '@/lib/domain/commands/patterns';
 import { listUpcomingConflicts } from '@/lib/domain/queries/conflicts';
-import { advanceTime, commit, remove, upsert } from '@/lib/sync/__tests__/helpers';
+import { advanceTime, commitAndSync, buildDelete, buildUpsert } from '@/lib/sync/__tests__/helpers';
 
 import {
   assignLate,
@@ -36,8 +36,8 @@ const GAP_ROWS = { ...CARE_ROWS, assignments: [...CARE_ROWS.assignments, ANA_SHI
 
 const getGap = (phone) => listUpcomingConflicts(phone.getView(), WEDNESDAY)[0];
 const leaveEarly = () =>
-  upsert('assignment', { ...ANA_SHIFT, startOverride: '14:00', endOverride: '18:00' });
-const assignPartnerLate = (date) => upsert('assignment', buildShift(LUIS_LATE, date));
+  buildUpsert('assignment', { ...ANA_SHIFT, startOverride: '14:00', endOverride: '18:00' });
+const assignPartnerLate = (date) => buildUpsert('assignment', buildShift(LUIS_LATE, date));
 
 describe('conflicts', () => {
   test('a new conflict notifies its author, in words', async () => {
@@ -65,7 +65,7 @@ describe('conflicts', () => {
     const times = parseEventTimes('2027-03-03 16:00', '2027-03-03 17:00');
     const event = buildEvent({ ...times, ownerId: LUIS.id, createdBy: LUIS.id });
 
-    await commitAsPartner(phone, upsert('event', event));
+    await commitAsPartner(phone, buildUpsert('event', event));
 
     expect(getGap(phone).type).toBe('self_overlap');
     expect(listDeliveredTitles(phone)).toEqual([]);
@@ -100,7 +100,7 @@ describe('conflicts', () => {
   test('a conflict that returns after being resolved is notified again', async () => {
     const phone = await startNotifiedPhone({ rows: CARE_ROWS });
     await commitAndPause(phone, assignLate());
-    await commitAndPause(phone, remove('assignment', ANA_SHIFT));
+    await commitAndPause(phone, buildDelete('assignment', ANA_SHIFT));
 
     await commitAndPause(phone, assignLate());
 
@@ -111,7 +111,7 @@ describe('conflicts', () => {
     const phone = await startNotifiedPhone({ rows: CARE_ROWS });
 
     for (const date of [WEDNESDAY, '2027-03-04', FRIDAY]) {
-      await commit(phone, assignLate(date));
+      await commitAndSync(phone, assignLate(date));
       await advanceTime(phone, 2000);
     }
     await waitForPause(phone);
@@ -122,8 +122,8 @@ describe('conflicts', () => {
   test('a tap that is undone at once gives none', async () => {
     const phone = await startNotifiedPhone({ rows: CARE_ROWS });
 
-    await commit(phone, assignLate());
-    await commitAndPause(phone, remove('assignment', ANA_SHIFT));
+    await commitAndSync(phone, assignLate());
+    await commitAndPause(phone, buildDelete('assignment', ANA_SHIFT));
 
     expect(listDeliveredTitles(phone)).toEqual([]);
   });
@@ -151,7 +151,7 @@ describe('conflicts', () => {
       },
     });
 
-    await commitAndPause(phone, upsert('assignment', buildShift(ANA_NIGHT, '2027-03-02')));
+    await commitAndPause(phone, buildUpsert('assignment', buildShift(ANA_NIGHT, '2027-03-02')));
 
     expect(listDeliveredTitles(phone)).toEqual(['Nobody is free']);
   });
@@ -180,7 +180,7 @@ describe("the partner's shifts", () => {
   test('a shift that becomes a day off is a change', async () => {
     const phone = await startNotifiedPhone({ rows: CARE_ROWS });
 
-    await commitAsPartner(phone, upsert('assignment', buildAssignment({ userId: LUIS.id })));
+    await commitAsPartner(phone, buildUpsert('assignment', buildAssignment({ userId: LUIS.id })));
 
     expect(getRecording(phone).delivered).toMatchObject([{ body: 'Wed 3 March · Not working' }]);
   });

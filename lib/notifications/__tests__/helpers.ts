@@ -11,7 +11,7 @@ import {
 import { createRecordingPushGateway } from '@/dev/stand-ins/createRecordingPushGateway';
 import { createManualClock } from '@/dev/stand-ins/manualClock';
 import { startTestPhone, TEST_NOW, waitUntilIdle } from '@/dev/stand-ins/testPhone';
-import { advanceTime, commit, upsert } from '@/lib/sync/__tests__/helpers';
+import { advanceTime, commitAndSync, buildUpsert } from '@/lib/sync/__tests__/helpers';
 
 import { DEBOUNCE_MS } from '../createNotificationService';
 
@@ -25,7 +25,8 @@ export const CARE_ROWS = {
   assignments: [buildShift(LUIS_LATE, WEDNESDAY), buildShift(LUIS_LATE, '2027-03-04')],
 };
 
-export const assignLate = (date = WEDNESDAY) => upsert('assignment', buildShift(ANA_LATE, date));
+export const assignLate = (date = WEDNESDAY) =>
+  buildUpsert('assignment', buildShift(ANA_LATE, date));
 
 /** Ana's "Dentist" on Wednesday at 10:00, with a reminder at 09:50. */
 export const buildRemindedEvent = (overrides = {}) =>
@@ -53,7 +54,7 @@ export async function startNotifiedPhone({
 }
 
 export async function commitAndPause(phone, ...edits) {
-  await commit(phone, ...edits);
+  await commitAndSync(phone, ...edits);
   await waitForPause(phone);
 }
 
@@ -66,7 +67,7 @@ export async function commitAsPartner(phone, ...edits) {
 export function savePrefs(phone, prefs) {
   const { user } = phone.getView();
   const notificationPrefs = { ...user.notificationPrefs, ...prefs };
-  return commitAndPause(phone, upsert('profile', { ...user, notificationPrefs }));
+  return commitAndPause(phone, buildUpsert('profile', { ...user, notificationPrefs }));
 }
 
 export const getRecording = (phone) => phone.adapters.pushGateway.recording.getState();

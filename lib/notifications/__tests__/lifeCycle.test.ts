@@ -5,7 +5,12 @@ import {
   startTestPhone,
   waitUntilIdle,
 } from '@/dev/stand-ins/testPhone';
-import { commit, listStoredKeys, listToasts, upsert } from '@/lib/sync/__tests__/helpers';
+import {
+  commitAndSync,
+  listStoredKeys,
+  listToasts,
+  buildUpsert,
+} from '@/lib/sync/__tests__/helpers';
 
 import { refreshInBackground } from '../refreshInBackground';
 
@@ -23,7 +28,7 @@ import {
 
 const REMINDER_ROWS = { events: [buildRemindedEvent()] };
 const REMINDER_TIME = parseLocal('2027-03-03 09:50');
-const PARTNER_CHANGE = upsert('assignment', buildShift(LUIS_LATE, '2027-03-05'));
+const PARTNER_CHANGE = buildUpsert('assignment', buildShift(LUIS_LATE, '2027-03-05'));
 
 const runBackgroundTask = ({ server, adapters }) =>
   refreshInBackground(launchTestPhone(server, adapters).services);
@@ -38,14 +43,14 @@ async function startClosedPhone(rows) {
 test('an edit calls the gateway only after a pause', async () => {
   const phone = await startNotifiedPhone();
 
-  await commit(phone, upsert('event', buildRemindedEvent()));
+  await commitAndSync(phone, buildUpsert('event', buildRemindedEvent()));
 
   expect(listScheduledTimes(phone)).toEqual([]);
 });
 
 test('leaving the app schedules without waiting for the pause', async () => {
   const phone = await startNotifiedPhone();
-  await commit(phone, upsert('event', buildRemindedEvent()));
+  await commitAndSync(phone, buildUpsert('event', buildRemindedEvent()));
 
   phone.adapters.foreground.set(false);
   await waitUntilIdle();
@@ -64,7 +69,7 @@ test('a restart repeats no notification', async () => {
 
 test('damaged stored alerts do not cost a reminder', async () => {
   const phone = await startNotifiedPhone({ rows: REMINDER_ROWS });
-  await phone.adapters.storage.setItem('alerts', '{');
+  phone.adapters.storage.values.set('alerts', '{');
 
   await waitForPause(await restartTestPhone(phone));
 
@@ -100,7 +105,7 @@ describe('a failing gateway', () => {
     const phone = await startNotifiedPhone();
     const schedule = jest.spyOn(phone.adapters.pushGateway, 'schedule');
     schedule.mockRejectedValue(new Error('The system refused the request.'));
-    await commitAndPause(phone, upsert('event', buildRemindedEvent()));
+    await commitAndPause(phone, buildUpsert('event', buildRemindedEvent()));
     return { phone, schedule };
   }
 
@@ -145,7 +150,7 @@ describe('the background task', () => {
   test('has scheduled the pulled reminders when it resolves', async () => {
     const phone = await startClosedPhone({});
     const event = buildRemindedEvent({ ownerId: 'shared', createdBy: LUIS.id, requires: 'both' });
-    phone.server.commitEdits(LUIS.id, [upsert('event', event)]);
+    phone.server.commitEdits(LUIS.id, [buildUpsert('event', event)]);
 
     await runBackgroundTask(phone);
 

@@ -1,6 +1,6 @@
 import { ANA_LATE, buildShift, parseEventTimes, parseLocal } from '@/dev/factories';
 import { restartTestPhone } from '@/dev/stand-ins/testPhone';
-import { remove } from '@/lib/sync/__tests__/helpers';
+import { buildDelete } from '@/lib/sync/__tests__/helpers';
 
 import { getDeliveryTime } from '../quietHours';
 
@@ -67,7 +67,7 @@ test('a delayed notification is cancelled when its conflict resolves', async () 
   const phone = await startQuietPhone(CARE_ROWS);
   await commitAndPause(phone, assignLate());
 
-  await commitAndPause(phone, remove('assignment', buildShift(ANA_LATE, WEDNESDAY)));
+  await commitAndPause(phone, buildDelete('assignment', buildShift(ANA_LATE, WEDNESDAY)));
 
   expect(getRecording(phone)).toMatchObject({ scheduled: [], delivered: [] });
 });

@@ -1,7 +1,7 @@
 import { ANA, LUIS, parseEventTimes, parseLocal } from '@/dev/factories';
 import { deleteEvent } from '@/lib/domain/commands/events';
 import { getOccurrence } from '@/lib/domain/rules/occurrences';
-import { remove, upsert } from '@/lib/sync/__tests__/helpers';
+import { buildDelete, buildUpsert } from '@/lib/sync/__tests__/helpers';
 
 import {
   advanceTo,
@@ -82,7 +82,7 @@ test('moving an event moves its one reminder', async () => {
   const phone = await startWithEvents(EVENT);
   const times = parseEventTimes('2027-03-04 17:00', '2027-03-04 18:00');
 
-  await commitAndPause(phone, upsert('event', { ...EVENT, ...times }));
+  await commitAndPause(phone, buildUpsert('event', { ...EVENT, ...times }));
 
   expect(listScheduledTimes(phone)).toEqual([parseLocal('2027-03-04 16:50')]);
 });
@@ -90,7 +90,7 @@ test('moving an event moves its one reminder', async () => {
 test('deleting an event cancels its reminder', async () => {
   const phone = await startWithEvents(EVENT);
 
-  await commitAndPause(phone, remove('event', EVENT));
+  await commitAndPause(phone, buildDelete('event', EVENT));
 
   expect(listScheduledTimes(phone)).toEqual([]);
 });
@@ -111,7 +111,7 @@ test("deleting a repeat's first occurrence keeps the later reminders", async () 
 test('renaming an event rewrites its reminder', async () => {
   const phone = await startWithEvents(EVENT);
 
-  await commitAndPause(phone, upsert('event', { ...EVENT, title: 'Optician' }));
+  await commitAndPause(phone, buildUpsert('event', { ...EVENT, title: 'Optician' }));
 
   expect(getRecording(phone).scheduled).toMatchObject([{ title: 'Optician' }]);
 });
@@ -137,16 +137,16 @@ describe('a reminder whose time has passed', () => {
   test('is due at once when a pull brings its event', async () => {
     const phone = await startWithEvents();
 
-    await commitAsPartner(phone, upsert('event', IMMINENT_EVENT));
+    await commitAsPartner(phone, buildUpsert('event', IMMINENT_EVENT));
 
     expect(listDeliveredTitles(phone)).toEqual(['Dentist']);
   });
 
   test('is not repeated when the partner renames the event', async () => {
     const phone = await startWithEvents();
-    await commitAsPartner(phone, upsert('event', IMMINENT_EVENT));
+    await commitAsPartner(phone, buildUpsert('event', IMMINENT_EVENT));
 
-    await commitAsPartner(phone, upsert('event', { ...IMMINENT_EVENT, title: 'Optician' }));
+    await commitAsPartner(phone, buildUpsert('event', { ...IMMINENT_EVENT, title: 'Optician' }));
 
     expect(listDeliveredTitles(phone)).toEqual(['Dentist']);
   });
@@ -155,7 +155,7 @@ describe('a reminder whose time has passed', () => {
     const phone = await startWithEvents();
     await advanceTo(phone, '2027-03-01 09:06');
 
-    await commitAsPartner(phone, upsert('event', IMMINENT_EVENT));
+    await commitAsPartner(phone, buildUpsert('event', IMMINENT_EVENT));
 
     expect(listDeliveredTitles(phone)).toEqual([]);
   });
@@ -163,7 +163,7 @@ describe('a reminder whose time has passed', () => {
   test("is not sent to the event's author", async () => {
     const phone = await startWithEvents();
 
-    await commitAndPause(phone, upsert('event', { ...IMMINENT_EVENT, createdBy: ANA.id }));
+    await commitAndPause(phone, buildUpsert('event', { ...IMMINENT_EVENT, createdBy: ANA.id }));
 
     expect(listDeliveredTitles(phone)).toEqual([]);
   });

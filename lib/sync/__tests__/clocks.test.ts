@@ -5,16 +5,16 @@ import { HOUR_MS, MINUTE_MS } from '@/lib/domain/dates';
 
 import {
   advanceTime,
-  commit,
+  commitAndSync,
   listTitles,
   listToasts,
-  remove,
+  buildDelete,
   setConnected,
-  upsert,
+  buildUpsert,
 } from './helpers';
 
 const event = buildEvent({ ownerId: 'shared' });
-const renameEvent = (title) => upsert('event', { ...event, title });
+const renameEvent = (title) => buildUpsert('event', { ...event, title });
 
 /** Luis's phone shares the server's clock. Ana's differs by `skewMs`. */
 async function startPhones(skewMs) {
@@ -27,9 +27,9 @@ async function startPhones(skewMs) {
 test("a clock an hour fast does not win against the partner's later edit", async () => {
   const { phone, accuratePhone } = await startPhones(HOUR_MS);
   await setConnected(accuratePhone, false);
-  await commit(phone, renameEvent('Earlier'));
+  await commitAndSync(phone, renameEvent('Earlier'));
   await advanceTime(accuratePhone, MINUTE_MS);
-  await commit(accuratePhone, renameEvent('Later'));
+  await commitAndSync(accuratePhone, renameEvent('Later'));
 
   await setConnected(accuratePhone, true);
 
@@ -39,9 +39,9 @@ test("a clock an hour fast does not win against the partner's later edit", async
 describe('a clock an hour slow', () => {
   test("still replaces the partner's edit that it has seen", async () => {
     const { phone, accuratePhone } = await startPhones(-HOUR_MS);
-    await commit(accuratePhone, renameEvent('Earlier'));
+    await commitAndSync(accuratePhone, renameEvent('Earlier'));
 
-    await commit(phone, renameEvent('Later'));
+    await commitAndSync(phone, renameEvent('Later'));
 
     expect(listTitles(accuratePhone.getView())).toEqual(['Later']);
     expect(listToasts(phone)).toEqual([]);
@@ -50,10 +50,10 @@ describe('a clock an hour slow', () => {
   test('still replaces a tombstone that it has never received', async () => {
     const assignment = buildAssignment();
     const { server, clock } = await startTestPhone({ rows: { assignments: [assignment] } });
-    server.commitEdits(ANA.id, [remove('assignment', assignment)]);
+    server.commitEdits(ANA.id, [buildDelete('assignment', assignment)]);
     const phone = await startTestPhone({ server, clock: createManualClock(clock.now() - HOUR_MS) });
 
-    await commit(phone, upsert('assignment', assignment));
+    await commitAndSync(phone, buildUpsert('assignment', assignment));
 
     expect(server.getView(ANA.id).assignments.has(assignment.id)).toBe(true);
   });
@@ -64,9 +64,9 @@ test('a clock that is set back between two offline edits keeps their order', asy
   await setConnected(phone, false);
   await advanceTime(accuratePhone, 2 * HOUR_MS);
   await advanceTime(phone, HOUR_MS);
-  await commit(phone, remove('event', event));
+  await commitAndSync(phone, buildDelete('event', event));
   await advanceTime(phone, -HOUR_MS);
-  await commit(phone, renameEvent('Restored'));
+  await commitAndSync(phone, renameEvent('Restored'));
 
   await setConnected(phone, true);
 

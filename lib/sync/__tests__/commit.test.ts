@@ -15,7 +15,7 @@ import { listUpcomingConflicts } from '@/lib/domain/queries/conflicts';
 import { invertEdits } from '@/lib/domain/undo';
 
 import {
-  commit,
+  commitAndSync,
   getSession,
   getSyncStatus,
   listTitles,
@@ -23,14 +23,14 @@ import {
   setConnected,
   startOfflinePhone,
   startPartnerPhone,
-  upsert,
+  buildUpsert,
 } from './helpers';
 
 describe('an edit', () => {
   test('is shown at once while offline', async () => {
     const phone = await startOfflinePhone();
 
-    await phone.services.commitEdits([upsert('event', buildEvent())]);
+    await phone.services.commitEdits([buildUpsert('event', buildEvent())]);
 
     expect(listTitles(phone.getView())).toEqual(['Dentist']);
     expect(getSyncStatus(phone)).toMatchObject({ isOffline: true, unsentChangeCount: 1 });
@@ -39,7 +39,7 @@ describe('an edit', () => {
   test('made offline reaches the partner after reconnecting', async () => {
     const phone = await startOfflinePhone();
     const partnerPhone = await startPartnerPhone(phone);
-    await commit(phone, upsert('event', buildEvent()));
+    await commitAndSync(phone, buildUpsert('event', buildEvent()));
 
     await setConnected(phone, true);
 
@@ -50,7 +50,10 @@ describe('an edit', () => {
   test('of the profile updates the session and the member list while offline', async () => {
     const phone = await startOfflinePhone();
 
-    await commit(phone, upsert('profile', { ...phone.getView().user, displayName: 'Anita' }));
+    await commitAndSync(
+      phone,
+      buildUpsert('profile', { ...phone.getView().user, displayName: 'Anita' }),
+    );
 
     expect(getSession(phone).user.displayName).toBe('Anita');
     expect(phone.getView().members).toEqual([{ ...ANA, displayName: 'Anita' }, LUIS]);
@@ -60,7 +63,10 @@ describe('an edit', () => {
     const phone = await startTestPhone();
     const partnerPhone = await startPartnerPhone(phone);
 
-    await commit(phone, upsert('household', { ...phone.getView().household, timeZone: 'UTC' }));
+    await commitAndSync(
+      phone,
+      buildUpsert('household', { ...phone.getView().household, timeZone: 'UTC' }),
+    );
 
     expect(partnerPhone.getView().household.timeZone).toBe('UTC');
   });
@@ -72,7 +78,7 @@ describe('commits that do not wait for each other', () => {
     const event = buildEvent();
 
     for (const title of ['First', 'Second', 'Third']) {
-      phone.services.commitEdits([upsert('event', { ...event, title })]);
+      phone.services.commitEdits([buildUpsert('event', { ...event, title })]);
     }
     await waitUntilIdle();
 
@@ -83,7 +89,7 @@ describe('commits that do not wait for each other', () => {
   test('each build on the view that the previous one left', async () => {
     const phone = await startTestPhone();
     const updateProfile = (fields) =>
-      phone.services.commitEdits(({ user }) => [upsert('profile', { ...user, ...fields })]);
+      phone.services.commitEdits(({ user }) => [buildUpsert('profile', { ...user, ...fields })]);
 
     await Promise.all([updateProfile({ colour: 'teal' }), updateProfile({ country: 'GB' })]);
 
@@ -97,7 +103,7 @@ describe('a failed storage write', () => {
     const viewBefore = phone.getView();
     phone.adapters.storage.failWrites();
 
-    const result = phone.services.commitEdits([upsert('event', buildEvent())]);
+    const result = phone.services.commitEdits([buildUpsert('event', buildEvent())]);
 
     await expect(result).rejects.toMatchObject({ name: 'StorageWriteError' });
     expect(phone.getView()).toBe(viewBefore);
@@ -114,9 +120,11 @@ describe('a failed storage write', () => {
       throw new Error('database or disk is full');
     });
 
-    await commit(phone, upsert('event', buildEvent()), upsert('event', buildEvent())).catch(
-      () => undefined,
-    );
+    await commitAndSync(
+      phone,
+      buildUpsert('event', buildEvent()),
+      buildUpsert('event', buildEvent()),
+    ).catch(() => undefined);
 
     expect(listTitles((await restartTestPhone(phone)).getView())).toEqual([]);
   });
@@ -124,10 +132,12 @@ describe('a failed storage write', () => {
   test('does not block the next commit', async () => {
     const phone = await startOfflinePhone();
     phone.adapters.storage.failWrites();
-    await commit(phone, upsert('event', buildEvent({ title: 'Failed' }))).catch(() => undefined);
+    await commitAndSync(phone, buildUpsert('event', buildEvent({ title: 'Failed' }))).catch(
+      () => undefined,
+    );
     phone.adapters.storage.allowWrites();
 
-    await commit(phone, upsert('event', buildEvent({ title: 'Stored' })));
+    await commitAndSync(phone, buildUpsert('event', buildEvent({ title: 'Stored' })));
 
     expect(listTitles((await restartTestPhone(phone)).getView())).toEqual(['Stored']);
   });
@@ -136,7 +146,7 @@ describe('a failed storage write', () => {
 test('two members who cancel different dates offline both keep theirs', async () => {
   const careNeed = buildCareNeed();
   const phone = await startOfflinePhone({ rows: { careNeeds: [careNeed] } });
-  await commit(phone, ...excludeDate(careNeed, '2027-03-03'));
+  await commitAndSync(phone, ...excludeDate(careNeed, '2027-03-03'));
   phone.server.commitEdits(LUIS.id, excludeDate(careNeed, '2027-03-04'));
 
   await setConnected(phone, true);
@@ -160,7 +170,7 @@ describe('an acknowledgement', () => {
     const phone = await startTestPhone({ rows });
     const partnerPhone = await startPartnerPhone(phone);
 
-    await commit(phone, ...acknowledgeConflict(phone.getView(), getConflict(phone)));
+    await commitAndSync(phone, ...acknowledgeConflict(phone.getView(), getConflict(phone)));
 
     expect(getConflict(partnerPhone).isAcknowledged).toBe(true);
   });
@@ -168,9 +178,9 @@ describe('an acknowledgement', () => {
   test('is undone on both phones', async () => {
     const phone = await startTestPhone({ rows });
     const partnerPhone = await startPartnerPhone(phone);
-    await commit(phone, ...acknowledgeConflict(phone.getView(), getConflict(phone)));
+    await commitAndSync(phone, ...acknowledgeConflict(phone.getView(), getConflict(phone)));
 
-    await commit(phone, ...reopenConflict(phone.getView(), getConflict(phone)));
+    await commitAndSync(phone, ...reopenConflict(phone.getView(), getConflict(phone)));
 
     expect([phone, partnerPhone].map((each) => getConflict(each).isAcknowledged)).toEqual([
       false,
@@ -194,9 +204,9 @@ test('undoing a pattern restores the exact earlier assignments on both phones', 
     range: { from: '2027-03-01', to: '2027-03-31' },
     keepManualEdits: false,
   });
-  await commit(phone, ...edits);
+  await commitAndSync(phone, ...edits);
 
-  await commit(phone, ...invertEdits(viewBefore, edits));
+  await commitAndSync(phone, ...invertEdits(viewBefore, edits));
 
   const expectedAssignments = new Map(
     assignments.map((row) => [row.id, { ...row, updatedAt: expect.any(String) }]),

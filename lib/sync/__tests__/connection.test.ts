@@ -12,18 +12,18 @@ import { POLL_INTERVAL_MS, SLOW_RUN_THRESHOLD_MS } from '../coordinator';
 import {
   advanceTime,
   buildErrorResponse,
-  commit,
+  commitAndSync,
   getSyncStatus,
   listRequests,
   listTitles,
   setConnected,
   startOfflinePhone,
   startPartnerPhone,
-  upsert,
+  buildUpsert,
 } from './helpers';
 
 async function addPartnerEvent(phone) {
-  phone.server.commitEdits(LUIS.id, [upsert('event', buildEvent({ title: 'Gym' }))]);
+  phone.server.commitEdits(LUIS.id, [buildUpsert('event', buildEvent({ title: 'Gym' }))]);
   await waitUntilIdle();
 }
 
@@ -37,14 +37,24 @@ describe('the offline status', () => {
     expect(getSyncStatus(phone).isOffline).toBe(true);
   });
 
-  test('is set while the server is slow, until it answers', async () => {
+  async function startSlowSync() {
     const phone = await startTestPhone();
     const pull = phone.adapters.network.holdNextResponse('GET /sync');
     phone.services.syncNow();
     await waitUntilIdle();
-
     await advanceTime(phone, SLOW_RUN_THRESHOLD_MS);
+    return { phone, pull };
+  }
+
+  test('is set while the server is slow', async () => {
+    const { phone } = await startSlowSync();
+
     expect(getSyncStatus(phone).isOffline).toBe(true);
+  });
+
+  test('is cleared when a slow server answers', async () => {
+    const { phone, pull } = await startSlowSync();
+
     pull.release();
     await waitUntilIdle();
 
@@ -76,25 +86,38 @@ test('the last sync time is that of the latest pull', async () => {
 test('an edit without a network attempts no request', async () => {
   const phone = await startOfflinePhone();
 
-  await commit(phone, upsert('event', buildEvent()));
+  await commitAndSync(phone, buildUpsert('event', buildEvent()));
 
   expect(listRequests(phone, 'POST /changes')).toEqual([]);
 });
 
-test('after a 429, nothing is sent until Retry-After has passed', async () => {
-  const phone = await startTestPhone();
-  phone.adapters.network.respondOnce(
-    'POST /changes',
-    buildErrorResponse(429, { 'retry-after': '120' }),
-  );
-  await commit(phone, upsert('event', buildEvent()));
+describe('after a 429 with a Retry-After of 120 seconds', () => {
+  async function startThrottledPhone() {
+    const phone = await startTestPhone();
+    phone.adapters.network.respondOnce(
+      'POST /changes',
+      buildErrorResponse(429, { 'retry-after': '120' }),
+    );
+    await commitAndSync(phone, buildUpsert('event', buildEvent()));
+    return phone;
+  }
 
-  await advanceTime(phone, 119_000);
-  await commit(phone, upsert('event', buildEvent({ title: 'Gym' })));
-  expect(listRequests(phone, 'POST /changes')).toHaveLength(1);
-  await advanceTime(phone, 3_000);
+  test('an edit sends nothing before the delay has passed', async () => {
+    const phone = await startThrottledPhone();
+    await advanceTime(phone, 119_000);
 
-  expect(listTitles(phone.server.getView(ANA.id))).toEqual(['Dentist', 'Gym']);
+    await commitAndSync(phone, buildUpsert('event', buildEvent()));
+
+    expect(listRequests(phone, 'POST /changes')).toHaveLength(1);
+  });
+
+  test('the queue is sent once the delay has passed', async () => {
+    const phone = await startThrottledPhone();
+
+    await advanceTime(phone, 122_000);
+
+    expect(listTitles(phone.server.getView(ANA.id))).toEqual(['Dentist']);
+  });
 });
 
 describe("the partner's edit arrives", () => {
@@ -189,7 +212,7 @@ describe('the socket', () => {
 describe('syncNow without start, as in a background task', () => {
   async function launchClosedApp() {
     const phone = await startOfflinePhone();
-    await commit(phone, upsert('event', buildEvent()));
+    await commitAndSync(phone, buildUpsert('event', buildEvent()));
     phone.services.stop();
     await setConnected(phone, true);
     await addPartnerEvent(phone);

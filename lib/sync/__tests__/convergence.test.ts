@@ -14,10 +14,10 @@ import {
   buildErrorResponse,
   getSyncStatus,
   listStoredKeys,
-  remove,
+  buildDelete,
   setConnected,
   startPartnerPhone,
-  upsert,
+  buildUpsert,
 } from './helpers';
 
 const TODAY = '2027-03-01';
@@ -34,21 +34,23 @@ const getDate = (value) => addDays(TODAY, value % 5);
 
 const EDIT_BUILDERS = {
   saveEvent: (_, value) => [
-    upsert(
+    buildUpsert(
       'event',
       buildEvent({ id: getEventId(value), ownerId: 'shared', title: `Title ${value}` }),
     ),
   ],
   saveInvalidEvent: (_, value) => [
-    upsert('event', buildEvent({ id: getEventId(value), title: '' })),
+    buildUpsert('event', buildEvent({ id: getEventId(value), title: '' })),
   ],
-  deleteEvent: (_, value) => [remove('event', { id: getEventId(value) })],
+  deleteEvent: (_, value) => [buildDelete('event', { id: getEventId(value) })],
   assignShift: (view, value) => assignShift(view, getDate(value), getOwnShiftType(view).id),
   clearAssignment: (view, value) => clearAssignment(view, getDate(value)),
-  saveShiftType: (view) => [upsert('shiftType', getOwnShiftType(view))],
+  saveShiftType: (view) => [buildUpsert('shiftType', getOwnShiftType(view))],
   deleteShiftType: (view) => deleteShiftType(view, getOwnShiftType(view).id),
   excludeDate: (view, value) => excludeDate(view.careNeeds.get(careNeed.id), getDate(value)),
-  renameSelf: ({ user }, value) => [upsert('profile', { ...user, displayName: `Name ${value}` })],
+  renameSelf: ({ user }, value) => [
+    buildUpsert('profile', { ...user, displayName: `Name ${value}` }),
+  ],
   acknowledgeConflicts: (view) =>
     listUpcomingConflicts(view, TODAY).flatMap((conflict) => acknowledgeConflict(view, conflict)),
 };

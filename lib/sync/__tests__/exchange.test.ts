@@ -5,16 +5,16 @@ import { addDays } from '@/lib/domain/dates';
 import {
   advanceTime,
   buildErrorResponse,
-  commit,
+  commitAndSync,
   getSyncStatus,
   listRequests,
   listStoredKeys,
   listTitles,
   listToasts,
-  remove,
+  buildDelete,
   setConnected,
   startOfflinePhone,
-  upsert,
+  buildUpsert,
 } from './helpers';
 
 const listBatchSizes = (phone) =>
@@ -22,32 +22,41 @@ const listBatchSizes = (phone) =>
 
 const buildAssignmentEdits = (count) =>
   Array.from({ length: count }, (_, index) =>
-    upsert('assignment', buildAssignment({ date: addDays('2027-03-01', index) })),
+    buildUpsert('assignment', buildAssignment({ date: addDays('2027-03-01', index) })),
   );
 
 describe('a failed push', () => {
-  test.each([400, 408, 500, 503])(
-    'with status %i keeps the edit and is retried',
-    async (status) => {
-      const phone = await startTestPhone();
-      phone.adapters.network.respondOnce('POST /changes', buildErrorResponse(status));
-      await commit(phone, upsert('event', buildEvent()));
-      expect(getSyncStatus(phone)).toMatchObject({ isOffline: true, unsentChangeCount: 1 });
+  const STATUSES = [400, 408, 500, 503];
 
-      await advanceTime(phone, 2_000);
+  async function commitWithFailedPush(status) {
+    const phone = await startTestPhone();
+    phone.adapters.network.respondOnce('POST /changes', buildErrorResponse(status));
+    await commitAndSync(phone, buildUpsert('event', buildEvent()));
+    return phone;
+  }
 
-      expect(listTitles(phone.server.getView(ANA.id))).toEqual(['Dentist']);
-      expect(getSyncStatus(phone)).toMatchObject({ isOffline: false, unsentChangeCount: 0 });
-    },
-  );
+  test.each(STATUSES)('with status %i keeps the edit in the queue', async (status) => {
+    const phone = await commitWithFailedPush(status);
+
+    expect(getSyncStatus(phone)).toMatchObject({ isOffline: true, unsentChangeCount: 1 });
+  });
+
+  test.each(STATUSES)('with status %i is retried', async (status) => {
+    const phone = await commitWithFailedPush(status);
+
+    await advanceTime(phone, 2_000);
+
+    expect(listTitles(phone.server.getView(ANA.id))).toEqual(['Dentist']);
+    expect(getSyncStatus(phone)).toMatchObject({ isOffline: false, unsentChangeCount: 0 });
+  });
 
   test("does not hide the partner's edits while the server answers", async () => {
     const phone = await startTestPhone();
     phone.adapters.foreground.set(false);
-    phone.server.commitEdits(LUIS.id, [upsert('event', buildEvent({ title: 'Gym' }))]);
+    phone.server.commitEdits(LUIS.id, [buildUpsert('event', buildEvent({ title: 'Gym' }))]);
     phone.adapters.network.respondOnce('POST /changes', buildErrorResponse(500));
 
-    await commit(phone, upsert('event', buildEvent()));
+    await commitAndSync(phone, buildUpsert('event', buildEvent()));
 
     expect(listTitles(phone.getView())).toEqual(['Dentist', 'Gym']);
   });
@@ -59,7 +68,7 @@ describe('a failed pull', () => {
     // Without the socket, which would request another pull at once.
     phone.adapters.foreground.set(false);
     phone.adapters.network.respondOnce('GET /sync', buildErrorResponse(503));
-    await commit(phone, upsert('event', buildEvent()));
+    await commitAndSync(phone, buildUpsert('event', buildEvent()));
     return phone;
   }
 
@@ -85,8 +94,8 @@ test("after a lost response, the retry does not overwrite the partner's later ed
   const phone = await startTestPhone();
   phone.adapters.foreground.set(false);
   phone.adapters.network.dropNextResponse('POST /changes');
-  await commit(phone, upsert('event', event));
-  phone.server.commitEdits(LUIS.id, [upsert('event', { ...event, title: 'Doctor' })]);
+  await commitAndSync(phone, buildUpsert('event', event));
+  phone.server.commitEdits(LUIS.id, [buildUpsert('event', { ...event, title: 'Doctor' })]);
 
   await phone.services.syncNow();
 
@@ -99,8 +108,8 @@ test('an edit during a push is sent after it', async () => {
   const event = buildEvent();
   const phone = await startTestPhone();
   const push = phone.adapters.network.holdNextResponse('POST /changes');
-  await commit(phone, upsert('event', event));
-  await commit(phone, upsert('event', { ...event, title: 'Doctor' }));
+  await commitAndSync(phone, buildUpsert('event', event));
+  await commitAndSync(phone, buildUpsert('event', { ...event, title: 'Doctor' }));
 
   push.release();
   await waitUntilIdle();
@@ -112,8 +121,8 @@ test('an edit during a pull stays visible when the older row arrives', async () 
   const event = buildEvent();
   const phone = await startTestPhone();
   const pull = phone.adapters.network.holdNextResponse('GET /sync');
-  await commit(phone, upsert('event', event));
-  await commit(phone, upsert('event', { ...event, title: 'Doctor' }));
+  await commitAndSync(phone, buildUpsert('event', event));
+  await commitAndSync(phone, buildUpsert('event', { ...event, title: 'Doctor' }));
   phone.adapters.network.setServerReachable(false);
 
   pull.release();
@@ -124,7 +133,7 @@ test('an edit during a pull stays visible when the older row arrives', async () 
 
 test('a queue of 1,200 changes is sent in batches of 500', async () => {
   const phone = await startOfflinePhone();
-  await commit(phone, ...buildAssignmentEdits(1200));
+  await commitAndSync(phone, ...buildAssignmentEdits(1200));
 
   await setConnected(phone, true);
 
@@ -136,7 +145,7 @@ test('a batch that is too large is sent in halves', async () => {
   const phone = await startTestPhone();
   phone.adapters.network.respondOnce('POST /changes', buildErrorResponse(413));
 
-  await commit(phone, ...buildAssignmentEdits(10));
+  await commitAndSync(phone, ...buildAssignmentEdits(10));
 
   expect(listBatchSizes(phone)).toEqual([10, 5, 5]);
 });
@@ -144,11 +153,11 @@ test('a batch that is too large is sent in halves', async () => {
 test('an old upsert replayed after its delete does not restore the row', async () => {
   const event = buildEvent();
   const phone = await startOfflinePhone();
-  await commit(phone, upsert('event', event));
+  await commitAndSync(phone, buildUpsert('event', event));
   const [queueKey] = listStoredKeys(phone, 'queue/');
   const storedUpsert = phone.adapters.storage.values.get(queueKey);
   await setConnected(phone, true);
-  await commit(phone, remove('event', event));
+  await commitAndSync(phone, buildDelete('event', event));
   phone.adapters.storage.values.set(queueKey, storedUpsert);
 
   const restartedPhone = await restartTestPhone(phone);

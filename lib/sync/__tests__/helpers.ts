@@ -1,11 +1,11 @@
 import { LUIS } from '@/dev/factories';
 import { startTestPhone, waitUntilIdle } from '@/dev/stand-ins/testPhone';
 
-export const upsert = (entity, row) => ({ entity, op: 'upsert', row });
-export const remove = (entity, { id }) => ({ entity, op: 'delete', id });
+export const buildUpsert = (entity, row) => ({ entity, op: 'upsert', row });
+export const buildDelete = (entity, { id }) => ({ entity, op: 'delete', id });
 
 /** Commits `edits` and lets the sync that follows finish. */
-export async function commit(phone, ...edits) {
+export async function commitAndSync(phone, ...edits) {
   await phone.services.commitEdits(edits);
   await waitUntilIdle();
 }

@@ -3,7 +3,7 @@ import { restartTestPhone, signIn, startTestPhone, waitUntilIdle } from '@/dev/s
 
 import {
   buildErrorResponse,
-  commit,
+  commitAndSync,
   getSession,
   listRequests,
   listStoredKeys,
@@ -11,7 +11,7 @@ import {
   setConnected,
   startOfflinePhone,
   startPartnerPhone,
-  upsert,
+  buildUpsert,
 } from './helpers';
 
 const profile = { displayName: 'Marta', colour: 'teal', timeZone: TIME_ZONE, country: 'ES' };
@@ -66,12 +66,29 @@ describe('joining', () => {
     await phone.services.account.createHousehold(profile);
     await waitUntilIdle();
     phone.adapters.network.respondOnce('POST /changes', buildErrorResponse(503));
-    await commit(phone, upsert('event', buildEvent({ title: 'Gym', ownerId: 'shared' })));
+    await commitAndSync(
+      phone,
+      buildUpsert('event', buildEvent({ title: 'Gym', ownerId: 'shared' })),
+    );
 
     await phone.services.account.joinHousehold(household.inviteCode, profile);
     await waitUntilIdle();
 
     expect(listTitles(anaPhone.getView())).toEqual(['Dentist', 'Gym']);
+  });
+
+  test("on another phone brings this phone's unsent changes along", async () => {
+    const { anaPhone, phone } = await startPhones();
+    await phone.services.account.createHousehold(profile);
+    await setConnected(phone, false);
+    await commitAndSync(phone, buildUpsert('careNeed', buildCareNeed()));
+    const { server, clock } = phone;
+    const otherPhone = await startTestPhone({ userId: getSession(phone).user.id, server, clock });
+    await otherPhone.services.account.joinHousehold(household.inviteCode, profile);
+
+    await setConnected(phone, true);
+
+    expect(anaPhone.getView().careNeeds.size).toBe(1);
   });
 
   test('as a sole member moves the socket to the new household', async () => {
@@ -80,7 +97,7 @@ describe('joining', () => {
     await phone.services.account.joinHousehold(household.inviteCode, profile);
     await waitUntilIdle();
 
-    await commit(anaPhone, upsert('event', buildEvent({ title: 'Gym' })));
+    await commitAndSync(anaPhone, buildUpsert('event', buildEvent({ title: 'Gym' })));
 
     expect(listTitles(phone.getView())).toEqual(['Dentist', 'Gym']);
   });
@@ -157,7 +174,7 @@ describe('leaving', () => {
     const phone = await startTestPhone();
     phone.adapters.network.respondOnce('POST /changes', buildErrorResponse(503));
     phone.adapters.network.respondOnce('POST /changes', buildErrorResponse(503));
-    await commit(phone, upsert('event', buildEvent()));
+    await commitAndSync(phone, buildUpsert('event', buildEvent()));
 
     await expect(phone.services.account.leaveHousehold()).rejects.toMatchObject({ status: 503 });
 

@@ -11,17 +11,17 @@ import {
 import { restartTestPhone, startTestPhone, waitUntilIdle } from '@/dev/stand-ins/testPhone';
 
 import {
-  commit,
+  commitAndSync,
   getSession,
   getSyncStatus,
   listRequests,
   listStoredKeys,
   listTitles,
   listToasts,
-  remove,
+  buildDelete,
   setConnected,
   startOfflinePhone,
-  upsert,
+  buildUpsert,
 } from './helpers';
 
 const event = buildEvent();
@@ -42,7 +42,7 @@ async function restartOffline(phone) {
 }
 
 async function addPartnerEvent(phone, title) {
-  phone.server.commitEdits(LUIS.id, [upsert('event', buildEvent({ title }))]);
+  phone.server.commitEdits(LUIS.id, [buildUpsert('event', buildEvent({ title }))]);
   await waitUntilIdle();
 }
 
@@ -58,7 +58,7 @@ describe('a restart', () => {
 
   test('does not bring back a deleted row', async () => {
     const phone = await startTestPhone({ rows });
-    await commit(phone, remove('event', event));
+    await commitAndSync(phone, buildDelete('event', event));
 
     const restartedPhone = await restartOffline(phone);
 
@@ -79,12 +79,12 @@ describe('a restart', () => {
     let idCount = 9_999;
     const phone = await startOfflinePhone({ adapters: { generateId: () => String(idCount--) } });
     const titles = Array.from({ length: 600 }, (_, index) => `Title ${index}`);
-    await commit(
+    await commitAndSync(
       phone,
-      ...titles.slice(0, 599).map((title) => upsert('event', { ...event, title })),
+      ...titles.slice(0, 599).map((title) => buildUpsert('event', { ...event, title })),
     );
     const restartedPhone = await restartTestPhone(phone);
-    await commit(restartedPhone, upsert('event', { ...event, title: titles[599] }));
+    await commitAndSync(restartedPhone, buildUpsert('event', { ...event, title: titles[599] }));
 
     await setConnected(await restartTestPhone(restartedPhone), true);
 
@@ -135,7 +135,7 @@ describe('when the cache cannot be written', () => {
   test('an applied edit survives a restart', async () => {
     const phone = await startTestPhone();
     phone.adapters.storage.failWrites('replica/');
-    await commit(phone, upsert('event', event));
+    await commitAndSync(phone, buildUpsert('event', event));
 
     const restartedPhone = await restartOffline(phone);
 
@@ -164,7 +164,7 @@ test.each([
   ['a damaged user', 'user', '{}'],
 ])('a cache with %s is fetched again, and the queue is sent', async (_, key, text) => {
   const phone = await startOfflinePhone({ rows });
-  await commit(phone, upsert('event', buildEvent({ title: 'Unsent' })));
+  await commitAndSync(phone, buildUpsert('event', buildEvent({ title: 'Unsent' })));
   phone.services.stop();
   await setConnected(phone, true);
   phone.adapters.storage.values.set(key, text);
@@ -193,9 +193,9 @@ test('a cache that the storage cannot read is fetched again', async () => {
 
 test('a damaged change is reported, and the rest of the queue is kept', async () => {
   const phone = await startOfflinePhone();
-  await commit(
+  await commitAndSync(
     phone,
-    ...['Damaged', 'Intact'].map((title) => upsert('event', buildEvent({ title }))),
+    ...['Damaged', 'Intact'].map((title) => buildUpsert('event', buildEvent({ title }))),
   );
   phone.adapters.storage.values.set(listStoredKeys(phone, 'queue/')[0], '{');
 
@@ -207,7 +207,7 @@ test('a damaged change is reported, and the rest of the queue is kept', async ()
 
 test('a storage that cannot be read loses nothing', async () => {
   const phone = await startOfflinePhone();
-  await commit(phone, upsert('event', event));
+  await commitAndSync(phone, buildUpsert('event', event));
   jest.spyOn(phone.adapters.storage, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));
   const failedPhone = await restartTestPhone(phone);
   expect(getSession(failedPhone).status).toBe('signedOut');

@@ -3,7 +3,7 @@ import { TEST_LOCALE } from '@/dev/stand-ins/createTestAdapters';
 import { restartTestPhone, startTestPhone, waitUntilIdle } from '@/dev/stand-ins/testPhone';
 import { MINUTE_MS } from '@/lib/domain/dates';
 
-import { advanceTime, listRequests, listToasts, setConnected, upsert } from './helpers';
+import { advanceTime, listRequests, listToasts, setConnected, buildUpsert } from './helpers';
 
 const spanishDevice = { getDeviceLocale: () => ({ ...TEST_LOCALE, languageTag: 'es-MX' }) };
 
@@ -94,7 +94,7 @@ describe('the language', () => {
       const phone = await startTestPhone();
       phone.services.stop();
       phone.server.commitEdits(ANA.id, [
-        upsert('profile', { ...phone.getView().user, ...profileFields }),
+        buildUpsert('profile', { ...phone.getView().user, ...profileFields }),
       ]);
       await advanceTime(phone, MINUTE_MS);
       Object.assign(phone.adapters, spanishDevice);

@@ -10,14 +10,14 @@ import { MINUTE_MS } from '@/lib/domain/dates';
 import {
   advanceTime,
   buildErrorResponse,
-  commit,
+  commitAndSync,
   listStoredKeys,
   listTitles,
   listToasts,
-  remove,
+  buildDelete,
   setConnected,
   startOfflinePhone,
-  upsert,
+  buildUpsert,
 } from './helpers';
 
 const SUPERSEDED_TEXT = "Partner's newer change kept";
@@ -26,9 +26,9 @@ const SUPERSEDED_TEXT = "Partner's newer change kept";
 async function startPhoneWithOlderEdit() {
   const event = buildEvent({ ownerId: 'shared' });
   const phone = await startOfflinePhone({ rows: { events: [event] } });
-  await commit(phone, upsert('event', { ...event, title: 'Older' }));
+  await commitAndSync(phone, buildUpsert('event', { ...event, title: 'Older' }));
   await advanceTime(phone, MINUTE_MS);
-  phone.server.commitEdits(LUIS.id, [upsert('event', { ...event, title: 'Newer' })]);
+  phone.server.commitEdits(LUIS.id, [buildUpsert('event', { ...event, title: 'Newer' })]);
   return phone;
 }
 
@@ -38,16 +38,16 @@ describe('a rejected change', () => {
     await phone.services.i18n.changeLanguage(language);
     const results = [{ id: 'change-id', status: 'rejected', code, message: 'payload: Refused.' }];
     phone.adapters.network.respondOnce('POST /changes', { status: 200, body: { results } });
-    await commit(phone, upsert('event', buildEvent()));
+    await commitAndSync(phone, buildUpsert('event', buildEvent()));
     return phone;
   }
 
   test('between two valid ones is dropped alone', async () => {
     const phone = await startTestPhone();
 
-    await commit(
+    await commitAndSync(
       phone,
-      ...['Dentist', '', 'Gym'].map((title) => upsert('event', buildEvent({ title }))),
+      ...['Dentist', '', 'Gym'].map((title) => buildUpsert('event', buildEvent({ title }))),
     );
 
     expect(listTitles(phone.getView())).toEqual(['Dentist', 'Gym']);
@@ -77,7 +77,7 @@ describe('a rejected change', () => {
     const phone = await startTestPhone();
     phone.adapters.foreground.set(false);
     phone.adapters.network.respondOnce('GET /sync', buildErrorResponse(503));
-    await commit(phone, upsert('event', buildEvent({ title: '' })));
+    await commitAndSync(phone, buildUpsert('event', buildEvent({ title: '' })));
     await setConnected(phone, false);
 
     const restartedPhone = await restartTestPhone(phone);
@@ -89,7 +89,7 @@ describe('a rejected change', () => {
     const events = [buildEvent({ ownerId: LUIS.id }), buildEvent({ ownerId: LUIS.id })];
     const phone = await startTestPhone({ rows: { events } });
 
-    await commit(phone, ...events.map((event) => remove('event', event)));
+    await commitAndSync(phone, ...events.map((event) => buildDelete('event', event)));
 
     expect(listToasts(phone)).toEqual([
       "2 changes weren't saved. Only your partner can change that.",
@@ -109,7 +109,7 @@ describe('a superseded change', () => {
 
   test('shares its toast with a rejection, which a second toast would hide', async () => {
     const phone = await startPhoneWithOlderEdit();
-    await commit(phone, upsert('event', buildEvent({ title: '' })));
+    await commitAndSync(phone, buildUpsert('event', buildEvent({ title: '' })));
 
     await setConnected(phone, true);
 

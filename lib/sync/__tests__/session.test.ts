@@ -2,7 +2,7 @@ import { ANA, buildEvent, LUIS } from '@/dev/factories';
 import { restartTestPhone, signIn, startTestPhone, waitUntilIdle } from '@/dev/stand-ins/testPhone';
 
 import {
-  commit,
+  commitAndSync,
   getSession,
   getSyncStatus,
   listStoredKeys,
@@ -10,7 +10,7 @@ import {
   listToasts,
   setConnected,
   startOfflinePhone,
-  upsert,
+  buildUpsert,
 } from './helpers';
 
 describe('signing in', () => {
@@ -77,7 +77,7 @@ describe('signing out', () => {
   test('during a sync discards its response', async () => {
     const phone = await startTestPhone();
     const pull = phone.adapters.network.holdNextResponse('GET /sync');
-    phone.server.commitEdits(LUIS.id, [upsert('event', buildEvent())]);
+    phone.server.commitEdits(LUIS.id, [buildUpsert('event', buildEvent())]);
     await waitUntilIdle();
 
     await phone.services.account.signOut();
@@ -95,7 +95,7 @@ describe('signing out', () => {
     jest
       .spyOn(phone.adapters.storage, 'multiSet')
       .mockReturnValueOnce(new Promise((resolve) => (finishWrite = resolve)));
-    phone.services.commitEdits([upsert('event', buildEvent())]);
+    phone.services.commitEdits([buildUpsert('event', buildEvent())]);
     await waitUntilIdle();
     phone.services.account.signOut();
     await waitUntilIdle();
@@ -122,7 +122,7 @@ describe('signing out', () => {
 
   test('keeps unsent changes for the next sign-in', async () => {
     const phone = await startOfflinePhone();
-    await commit(phone, upsert('event', buildEvent()));
+    await commitAndSync(phone, buildUpsert('event', buildEvent()));
     await phone.services.account.signOut();
     await setConnected(phone, true);
 
@@ -135,7 +135,7 @@ describe('signing out', () => {
 describe('a 401 with unsent changes', () => {
   async function revokeSessionWithUnsentChange() {
     const phone = await startOfflinePhone();
-    await commit(phone, upsert('event', buildEvent()));
+    await commitAndSync(phone, buildUpsert('event', buildEvent()));
     phone.server.revokeTokens(ANA.id);
     await setConnected(phone, true);
     return phone;
@@ -172,7 +172,7 @@ describe('deleting the account', () => {
     await phone.services.loadHolidays({ country: 'ES', region: null, year: 2027, language: 'en' });
     phone.adapters.foreground.set(false);
     phone.adapters.network.dropNextResponse('POST /changes');
-    await commit(phone, upsert('event', buildEvent()));
+    await commitAndSync(phone, buildUpsert('event', buildEvent()));
 
     await phone.services.account.deleteAccount();
 

@@ -1,7 +1,7 @@
 import { ANA, buildAssignment, buildEvent, LUIS } from '@/dev/factories';
 import { launchTestPhone, signIn, startTestPhone, waitUntilIdle } from '@/dev/stand-ins/testPhone';
 
-import { commit, startOfflinePhone, upsert } from './helpers';
+import { commitAndSync, startOfflinePhone, buildUpsert } from './helpers';
 
 const monday = buildAssignment({ date: '2027-03-01' });
 const rows = { assignments: [monday], events: [buildEvent()] };
@@ -19,7 +19,10 @@ describe('identity', () => {
       const phone = await startTestPhone({ rows });
       const viewBefore = phone.getView();
 
-      await commit(phone, upsert('assignment', buildAssignment({ date: '2027-03-02' })));
+      await commitAndSync(
+        phone,
+        buildUpsert('assignment', buildAssignment({ date: '2027-03-02' })),
+      );
 
       expect(phone.getView()[part]).toBe(viewBefore[part]);
     },
@@ -29,17 +32,17 @@ describe('identity', () => {
     const phone = await startTestPhone({ rows });
     const rowBefore = phone.getView().assignments.get(monday.id);
 
-    await commit(phone, upsert('assignment', buildAssignment({ date: '2027-03-02' })));
+    await commitAndSync(phone, buildUpsert('assignment', buildAssignment({ date: '2027-03-02' })));
 
     expect(phone.getView().assignments.get(monday.id)).toBe(rowBefore);
   });
 
   test('a table with pending changes stays identical when another table is edited', async () => {
     const phone = await startOfflinePhone({ rows });
-    await commit(phone, upsert('event', buildEvent()));
+    await commitAndSync(phone, buildUpsert('event', buildEvent()));
     const eventsBefore = phone.getView().events;
 
-    await commit(phone, upsert('assignment', buildAssignment()));
+    await commitAndSync(phone, buildUpsert('assignment', buildAssignment()));
 
     expect(phone.getView().events).toBe(eventsBefore);
   });
@@ -65,7 +68,7 @@ test('an edit stays visible from its commit to its confirmation', async () => {
   const eventCounts = new Set();
   phone.services.stores.replica.subscribe(({ view }) => eventCounts.add(view.events.size));
 
-  await commit(phone, upsert('event', buildEvent()));
+  await commitAndSync(phone, buildUpsert('event', buildEvent()));
 
   expect([...eventCounts]).toEqual([1]);
 });
@@ -75,7 +78,7 @@ describe('the cause of an update', () => {
     const phone = await startOfflinePhone();
     const causes = recordCauses(phone);
 
-    await commit(phone, upsert('event', buildEvent()));
+    await commitAndSync(phone, buildUpsert('event', buildEvent()));
 
     expect(causes).toEqual(['localEdit']);
   });
@@ -84,7 +87,7 @@ describe('the cause of an update', () => {
     const phone = await startTestPhone();
     const causes = recordCauses(phone);
 
-    await commit(phone, upsert('event', buildEvent({ title: '' })));
+    await commitAndSync(phone, buildUpsert('event', buildEvent({ title: '' })));
 
     expect(causes).toEqual(['localEdit', 'rejection']);
   });
@@ -93,7 +96,7 @@ describe('the cause of an update', () => {
     const phone = await startTestPhone();
     const causes = recordCauses(phone);
 
-    phone.server.commitEdits(LUIS.id, [upsert('event', buildEvent())]);
+    phone.server.commitEdits(LUIS.id, [buildUpsert('event', buildEvent())]);
     await waitUntilIdle();
 
     expect(causes).toEqual(['pull']);

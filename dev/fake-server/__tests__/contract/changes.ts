@@ -15,7 +15,7 @@ import {
   createCouple,
   createOwner,
   pullTitles,
-  push,
+  pushChanges,
   signIn,
 } from './members';
 
@@ -26,9 +26,9 @@ export function defineChangeTests(backend) {
     test('an older upsert is superseded', async () => {
       const { owner, partner } = await createCouple(backend);
       const event = buildSharedEvent({ title: 'Newer' });
-      await push(partner, buildUpsert('event', event));
+      await pushChanges(partner, buildUpsert('event', event));
 
-      const outcomes = await push(
+      const outcomes = await pushChanges(
         owner,
         buildUpsert('event', { ...event, title: 'Older' }, -HOUR_MS),
       );
@@ -41,7 +41,7 @@ export function defineChangeTests(backend) {
       const owner = await createOwner(backend);
       const change = buildUpsert('event', buildSharedEvent(), -HOUR_MS);
 
-      expect(await push(owner, change, { ...change, id: createId() })).toEqual([
+      expect(await pushChanges(owner, change, { ...change, id: createId() })).toEqual([
         'applied',
         'applied',
       ]);
@@ -50,14 +50,20 @@ export function defineChangeTests(backend) {
     test('an upsert older than a tombstone is superseded', async () => {
       const owner = await createOwner(backend);
       const event = buildSharedEvent();
-      await push(owner, buildUpsert('event', event, -2 * HOUR_MS), buildDelete('event', event));
+      await pushChanges(
+        owner,
+        buildUpsert('event', event, -2 * HOUR_MS),
+        buildDelete('event', event),
+      );
 
-      expect(await push(owner, buildUpsert('event', event, -HOUR_MS))).toEqual(['superseded']);
+      expect(await pushChanges(owner, buildUpsert('event', event, -HOUR_MS))).toEqual([
+        'superseded',
+      ]);
     });
 
     test('a future one is clamped to the cursor', async () => {
       const owner = await createOwner(backend);
-      await push(owner, buildUpsert('event', buildSharedEvent(), HOUR_MS));
+      await pushChanges(owner, buildUpsert('event', buildSharedEvent(), HOUR_MS));
 
       const { cursor, events } = await owner.api.pullRows();
 
@@ -69,16 +75,16 @@ export function defineChangeTests(backend) {
     const owner = await createOwner(backend);
     const event = buildSharedEvent();
     const change = buildUpsert('event', event, HOUR_MS);
-    await push(owner, change, buildDelete('event', event, HOUR_MS));
+    await pushChanges(owner, change, buildDelete('event', event, HOUR_MS));
 
-    expect(await push(owner, change)).toEqual(['applied']);
+    expect(await pushChanges(owner, change)).toEqual(['applied']);
     expect(await pullTitles(owner)).toEqual([]);
   });
 
   test('deleting an unknown id is applied', async () => {
     const owner = await createOwner(backend);
 
-    expect(await push(owner, buildDelete('event', buildEvent()))).toEqual(['applied']);
+    expect(await pushChanges(owner, buildDelete('event', buildEvent()))).toEqual(['applied']);
   });
 
   test('an invalid change does not block the others', async () => {
@@ -87,21 +93,21 @@ export function defineChangeTests(backend) {
       buildUpsert('event', buildSharedEvent({ title })),
     );
 
-    expect(await push(owner, ...changes)).toEqual(['applied', 'invalid', 'applied']);
+    expect(await pushChanges(owner, ...changes)).toEqual(['applied', 'invalid', 'applied']);
   });
 
   test('a batch of 501 changes is refused', async () => {
     const owner = await createOwner(backend);
     const changes = Array.from({ length: 501 }, () => buildDelete('event', buildEvent()));
 
-    await expect(push(owner, ...changes)).rejects.toMatchObject({ status: 400 });
+    await expect(pushChanges(owner, ...changes)).rejects.toMatchObject({ status: 400 });
   });
 
   describe('a change is rejected', () => {
     test('without a household', async () => {
       const newcomer = await signIn(backend);
 
-      expect(await push(newcomer, buildUpsert('event', buildSharedEvent()))).toEqual([
+      expect(await pushChanges(newcomer, buildUpsert('event', buildSharedEvent()))).toEqual([
         'no_household',
       ]);
     });
@@ -109,24 +115,24 @@ export function defineChangeTests(backend) {
     test("for the partner's row", async () => {
       const { owner, partner } = await createCouple(backend);
       const event = buildEvent({ ownerId: partner.id });
-      await push(partner, buildUpsert('event', event));
+      await pushChanges(partner, buildUpsert('event', event));
 
-      expect(await push(owner, buildDelete('event', event))).toEqual(['forbidden']);
+      expect(await pushChanges(owner, buildDelete('event', event))).toEqual(['forbidden']);
     });
 
     test("for another household's row", async () => {
       const [owner, outsider] = [await createOwner(backend), await createOwner(backend)];
       const event = buildSharedEvent();
-      await push(owner, buildUpsert('event', event));
+      await pushChanges(owner, buildUpsert('event', event));
 
-      expect(await push(outsider, buildUpsert('event', event))).toEqual(['forbidden']);
+      expect(await pushChanges(outsider, buildUpsert('event', event))).toEqual(['forbidden']);
     });
 
     test('for an assignment whose id is not derived from its date', async () => {
       const owner = await createOwner(backend);
       const assignment = buildAssignment({ userId: owner.id, id: createId() });
 
-      expect(await push(owner, buildUpsert('assignment', assignment))).toEqual(['invalid']);
+      expect(await pushChanges(owner, buildUpsert('assignment', assignment))).toEqual(['invalid']);
     });
   });
 
@@ -135,7 +141,7 @@ export function defineChangeTests(backend) {
       const owner = await createOwner(backend);
       const shiftType = buildShiftType({ ownerId: owner.id });
       const assignment = buildShift(shiftType, '2027-03-03');
-      await push(
+      await pushChanges(
         owner,
         buildUpsert('shiftType', shiftType, -3 * HOUR_MS),
         buildUpsert('assignment', assignment, -3 * HOUR_MS),
@@ -157,7 +163,7 @@ export function defineChangeTests(backend) {
     test('rejects later references to it', async () => {
       const { owner, assignment } = await deleteUsedShiftType();
 
-      expect(await push(owner, buildUpsert('assignment', assignment))).toEqual([
+      expect(await pushChanges(owner, buildUpsert('assignment', assignment))).toEqual([
         'unknown_reference',
       ]);
     });
@@ -166,14 +172,14 @@ export function defineChangeTests(backend) {
       const { owner, assignment } = await deleteUsedShiftType();
       const change = buildUpsert('assignment', { ...assignment, shiftTypeId: null }, -HOUR_MS);
 
-      expect(await push(owner, change)).toEqual(['applied']);
+      expect(await pushChanges(owner, change)).toEqual(['applied']);
     });
   });
 
   test('an unknown patternId is stored as null', async () => {
     const owner = await createOwner(backend);
 
-    await push(
+    await pushChanges(
       owner,
       buildUpsert('assignment', buildAssignment({ userId: owner.id, patternId: createId() })),
     );
@@ -193,13 +199,13 @@ export function defineChangeTests(backend) {
         ...buildUpsert('careNeed', { ...careNeed, excludedDates: [date] }, offset),
         baseExcludedDates: [],
       });
-      await push(
+      await pushChanges(
         owner,
         buildUpsert('careNeed', careNeed, -3 * HOUR_MS),
         buildExclusion('2027-03-03', -HOUR_MS),
       );
 
-      await push(partner, buildExclusion('2027-03-04', offsetMs));
+      await pushChanges(partner, buildExclusion('2027-03-04', offsetMs));
 
       expect((await owner.api.pullRows()).careNeeds[0].excludedDates).toEqual([
         '2027-03-03',

@@ -6,7 +6,7 @@ import {
   createOwner,
   PROFILE,
   pullTitles,
-  push,
+  pushChanges,
   signIn,
 } from './members';
 
@@ -65,7 +65,7 @@ export function defineHouseholdTests(backend) {
 
     test('as a sole member brings the shared rows along', async () => {
       const [owner, joiner] = [await createOwner(backend), await createOwner(backend)];
-      await push(joiner, buildUpsert('careNeed', buildCareNeed()));
+      await pushChanges(joiner, buildUpsert('careNeed', buildCareNeed()));
 
       await joiner.api.joinHousehold(owner.household.inviteCode, PROFILE);
 
@@ -90,7 +90,7 @@ export function defineHouseholdTests(backend) {
 
     test("takes the member's own events and leaves the shared ones", async () => {
       const { owner, partner } = await createCouple(backend);
-      await push(
+      await pushChanges(
         partner,
         buildUpsert('event', buildEvent({ title: 'Own', ownerId: partner.id })),
         buildUpsert('event', buildEvent({ title: 'Shared', ownerId: 'shared' })),
@@ -110,7 +110,10 @@ export function defineHouseholdTests(backend) {
       'turns their shared event that required %s into one that requires %s',
       async (requires, expected) => {
         const { owner, partner } = await createCouple(backend);
-        await push(partner, buildUpsert('event', buildEvent({ ownerId: 'shared', requires })));
+        await pushChanges(
+          partner,
+          buildUpsert('event', buildEvent({ ownerId: 'shared', requires })),
+        );
 
         await partner.api.leaveHousehold();
 
@@ -122,7 +125,7 @@ export function defineHouseholdTests(backend) {
 
     test("keeps the member's own rows for their next household", async () => {
       const { partner } = await createCouple(backend);
-      await push(partner, buildUpsert('shiftType', buildShiftType()));
+      await pushChanges(partner, buildUpsert('shiftType', buildShiftType()));
       await partner.api.leaveHousehold();
 
       await partner.api.createHousehold(PROFILE);
@@ -133,7 +136,7 @@ export function defineHouseholdTests(backend) {
 
   test("deleting an account removes its rows from the partner's pull", async () => {
     const { owner, partner } = await createCouple(backend);
-    await push(partner, buildUpsert('event', buildEvent({ ownerId: partner.id })));
+    await pushChanges(partner, buildUpsert('event', buildEvent({ ownerId: partner.id })));
 
     await partner.api.deleteAccount();
 

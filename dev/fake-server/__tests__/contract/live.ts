@@ -10,9 +10,9 @@ import { createCouple } from './members';
 
 function waitUntil(store, predicate) {
   return new Promise((resolve) => {
-    const check = (state) => predicate(state) && resolve(state);
-    store.subscribe(check);
-    check(store.getState());
+    const resolveIfTrue = (state) => predicate(state) && resolve(state);
+    store.subscribe(resolveIfTrue);
+    resolveIfTrue(store.getState());
   });
 }
 

@@ -42,7 +42,7 @@ export function buildDelete(entity, { id }, offsetMs = 0) {
 }
 
 /** Returns the status of each change, or its code when it was rejected. */
-export async function push({ api }, ...changes) {
+export async function pushChanges({ api }, ...changes) {
   return (await api.pushChanges(changes)).map(({ status, code }) => code ?? status);
 }
 

@@ -14,7 +14,14 @@ import { getConflictId } from '@/lib/domain/ids';
 import { toLocalDate } from '@/lib/domain/zones';
 import { householdSchema, ROW_SCHEMAS, userSchema } from '@/lib/storage/rowSchemas';
 
-import { buildDelete, buildUpsert, createCouple, createOwner, push, signIn } from './members';
+import {
+  buildDelete,
+  buildUpsert,
+  createCouple,
+  createOwner,
+  pushChanges,
+  signIn,
+} from './members';
 
 export function definePullTests(backend) {
   test('a pull without a household is an empty snapshot', async () => {
@@ -56,7 +63,7 @@ export function definePullTests(backend) {
   ])('the partner pulls a %s as it was pushed', async (entity, buildRow) => {
     const { owner, partner } = await createCouple(backend);
     const change = buildUpsert(entity, buildRow(owner.id), -HOUR_MS);
-    await push(owner, change);
+    await pushChanges(owner, change);
 
     const response = await partner.api.pullRows();
 
@@ -68,7 +75,7 @@ export function definePullTests(backend) {
   test('the partner pulls only the public fields of a profile', async () => {
     const { owner, partner } = await createCouple(backend);
     const { user } = await owner.api.pullRows();
-    await push(owner, buildUpsert('profile', { ...user, displayName: 'Anita' }, HOUR_MS));
+    await pushChanges(owner, buildUpsert('profile', { ...user, displayName: 'Anita' }, HOUR_MS));
 
     const { members } = await partner.api.pullRows();
 
@@ -84,7 +91,7 @@ export function definePullTests(backend) {
     async function pushEventAndPull() {
       const owner = await createOwner(backend);
       const event = buildEvent({ ownerId: 'shared', note: 'Private' });
-      await push(owner, buildUpsert('event', event, -HOUR_MS));
+      await pushChanges(owner, buildUpsert('event', event, -HOUR_MS));
       return { owner, event, cursor: (await owner.api.pullRows()).cursor };
     }
 
@@ -100,7 +107,7 @@ export function definePullTests(backend) {
 
     test('includes an edit that was made before the cursor and sent after it', async () => {
       const { owner, cursor } = await pushEventAndPull();
-      await push(
+      await pushChanges(
         owner,
         buildUpsert('event', buildEvent({ ownerId: 'shared', title: 'Gym' }), -HOUR_MS),
       );
@@ -110,7 +117,7 @@ export function definePullTests(backend) {
 
     test('includes a tombstone without the title and the note', async () => {
       const { owner, event, cursor } = await pushEventAndPull();
-      await push(owner, buildDelete('event', event));
+      await pushChanges(owner, buildDelete('event', event));
 
       expect((await owner.api.pullRows(cursor)).events).toMatchObject([
         { id: event.id, deleted: true, title: '', note: '' },
@@ -124,7 +131,7 @@ export function definePullTests(backend) {
       const owner = await createOwner(backend);
       const shiftType = buildShiftType({ ownerId: owner.id });
       const date = addDays(toLocalDate(Date.now(), TIME_ZONE), 1);
-      await push(
+      await pushChanges(
         owner,
         buildUpsert('shiftType', shiftType, -HOUR_MS),
         buildUpsert('assignment', buildShift(shiftType, date), -HOUR_MS),
@@ -134,8 +141,8 @@ export function definePullTests(backend) {
       return { owner, shiftType, conflict };
     }
 
-    const acknowledge = (owner, conflict) =>
-      push(owner, buildUpsert('conflict', { ...conflict, state: 'acknowledged' }, -HOUR_MS));
+    const acknowledgeConflict = (owner, conflict) =>
+      pushChanges(owner, buildUpsert('conflict', { ...conflict, state: 'acknowledged' }, -HOUR_MS));
     const pullStates = async ({ api }) =>
       (await api.pullRows()).conflicts.map(({ state }) => state);
 
@@ -149,16 +156,16 @@ export function definePullTests(backend) {
     test('is acknowledged even by a change that is older than it', async () => {
       const { owner, conflict } = await createConflict();
 
-      await acknowledge(owner, conflict);
+      await acknowledgeConflict(owner, conflict);
 
       expect(await pullStates(owner)).toEqual(['acknowledged']);
     });
 
     test('reopens when its times change', async () => {
       const { owner, shiftType, conflict } = await createConflict();
-      await acknowledge(owner, conflict);
+      await acknowledgeConflict(owner, conflict);
 
-      await push(owner, buildUpsert('shiftType', { ...shiftType, end: '16:00' }));
+      await pushChanges(owner, buildUpsert('shiftType', { ...shiftType, end: '16:00' }));
 
       expect(await pullStates(owner)).toEqual(['open']);
     });
@@ -166,7 +173,7 @@ export function definePullTests(backend) {
     test('is resolved when its cause goes', async () => {
       const { owner, shiftType } = await createConflict();
 
-      await push(owner, buildUpsert('shiftType', { ...shiftType, end: '14:00' }));
+      await pushChanges(owner, buildUpsert('shiftType', { ...shiftType, end: '14:00' }));
 
       expect(await pullStates(owner)).toEqual(['resolved']);
     });

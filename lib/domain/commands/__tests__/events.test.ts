@@ -23,20 +23,20 @@ const MONTHLY_ON_31ST = {
 const AT_NOON = { startTime: '12:00', endTime: '13:00' };
 const SHARED_BY_LUIS = { ownerId: 'shared', createdBy: LUIS.id };
 
-function create(values) {
+function createEventRow(values) {
   const view = buildView();
   const fields = createEventFields(view, parseInterval('2027-03-03 10:00', '2027-03-03 11:00'));
   return saveEvent(view, { fields: { ...fields, ...values }, newId: createId() })[0].row;
 }
 
-function edit(event, { date, scope, ...values }) {
+function editOccurrence(event, { date, scope, ...values }) {
   const view = buildView({ events: [event] });
   const occurrence = getOccurrence(event, TIME_ZONE, date);
   const fields = { ...toEventFields(view, occurrence), ...values };
   return applyEdits(view, saveEvent(view, { fields, occurrence, scope, newId: createId() }));
 }
 
-function remove(event, date, scope) {
+function deleteOccurrence(event, date, scope) {
   const view = buildView({ events: [event] });
   return applyEdits(view, deleteEvent(view, getOccurrence(event, TIME_ZONE, date), scope));
 }
@@ -53,21 +53,21 @@ function getLastRow(view) {
 
 describe('a new event', () => {
   test('from 11:00 to 12:00 is stored in UTC', () => {
-    expect(create({ startTime: '11:00', endTime: '12:00' })).toMatchObject({
+    expect(createEventRow({ startTime: '11:00', endTime: '12:00' })).toMatchObject({
       start: '2027-03-03T10:00:00Z',
       end: '2027-03-03T11:00:00Z',
     });
   });
 
   test('that lasts all day ends on the date after its last', () => {
-    expect(create({ allDay: true, endDate: '2027-03-04' })).toMatchObject({
+    expect(createEventRow({ allDay: true, endDate: '2027-03-04' })).toMatchObject({
       start: '2027-03-03T00:00:00Z',
       end: '2027-03-05T00:00:00Z',
     });
   });
 
   test('that ends at its start throws', () => {
-    expect(() => create({ endTime: '10:00' })).toThrow(/is not after start/);
+    expect(() => createEventRow({ endTime: '10:00' })).toThrow(/is not after start/);
   });
 });
 
@@ -90,7 +90,7 @@ describe('edit rights', () => {
   });
 
   test("saving the partner's event throws", () => {
-    expect(() => edit(buildEvent({ ownerId: LUIS.id }), {})).toThrow(/may not edit/);
+    expect(() => editOccurrence(buildEvent({ ownerId: LUIS.id }), {})).toThrow(/may not edit/);
   });
 });
 
@@ -102,11 +102,11 @@ describe('requires', () => {
   });
 
   test('is stored relative to the creator', () => {
-    expect(getLastRow(edit(event, { requires: 'me' })).requires).toBe('partner');
+    expect(getLastRow(editOccurrence(event, { requires: 'me' })).requires).toBe('partner');
   });
 
   test('names the same member in a copy that the viewer creates', () => {
-    expect(getLastRow(edit(event, { scope: 'one' }))).toMatchObject({
+    expect(getLastRow(editOccurrence(event, { scope: 'one' }))).toMatchObject({
       createdBy: ANA.id,
       requires: 'partner',
     });
@@ -121,7 +121,9 @@ describe('editing the second occurrence of a repeat', () => {
     ['following', ['03-03 10:00', '03-10 12:00', '03-17 12:00', '03-24 12:00']],
     ['all', ['03-03 12:00', '03-10 12:00', '03-17 12:00', '03-24 12:00']],
   ])('with scope %s moves those occurrences', (scope, expected) => {
-    expect(listStarts(edit(buildEvent(WEEKLY), { date, scope, ...AT_NOON }))).toEqual(expected);
+    expect(listStarts(editOccurrence(buildEvent(WEEKLY), { date, scope, ...AT_NOON }))).toEqual(
+      expected,
+    );
   });
 
   test.each([
@@ -130,13 +132,21 @@ describe('editing the second occurrence of a repeat', () => {
   ])('to another weekday with scope %s keeps a skipped week skipped', (scope, expected) => {
     const event = buildEvent({ ...WEEKLY, excludedDates: ['2027-03-17'] });
 
-    const view = edit(event, { date, scope, startDate: '2027-03-09', endDate: '2027-03-09' });
+    const view = editOccurrence(event, {
+      date,
+      scope,
+      startDate: '2027-03-09',
+      endDate: '2027-03-09',
+    });
 
     expect(listStarts(view)).toEqual(expected);
   });
 
   test('to stop repeating keeps the occurrence that was open', () => {
-    const view = edit(buildEvent(WEEKLY), { date, repeat: { freq: 'none', until: null } });
+    const view = editOccurrence(buildEvent(WEEKLY), {
+      date,
+      repeat: { freq: 'none', until: null },
+    });
 
     expect(listStarts(view)).toEqual(['03-10 10:00']);
   });
@@ -144,7 +154,7 @@ describe('editing the second occurrence of a repeat', () => {
   test('to another frequency starts the series on the date that was open', () => {
     const repeat = { freq: 'monthly', until: '2027-04-30' };
 
-    const view = edit(buildEvent(WEEKLY), { date, repeat });
+    const view = editOccurrence(buildEvent(WEEKLY), { date, repeat });
 
     expect(listStarts(view)).toEqual(['03-10 10:00', '04-10 10:00']);
   });
@@ -153,20 +163,26 @@ describe('editing the second occurrence of a repeat', () => {
     const times = parseEventTimes('2027-02-10 10:00', '2027-02-10 11:00');
     const event = buildEvent({ ...times, repeat: { freq: 'monthly', until: '2027-04-30' } });
 
-    const view = edit(event, { date, startDate: '2027-03-31', endDate: '2027-03-31' });
+    const view = editOccurrence(event, { date, startDate: '2027-03-31', endDate: '2027-03-31' });
 
     expect(listStarts(view)).toEqual(['02-28 10:00', '03-31 10:00', '04-30 10:00']);
   });
 
   test.each(['following', 'all'])('in February with scope %s stays on the 31st', (scope) => {
-    const view = edit(buildEvent(MONTHLY_ON_31ST), { date: '2027-02-28', scope, ...AT_NOON });
+    const view = editOccurrence(buildEvent(MONTHLY_ON_31ST), {
+      date: '2027-02-28',
+      scope,
+      ...AT_NOON,
+    });
 
     expect(listStarts(view).slice(1)).toEqual(['02-28 12:00', '03-31 12:00', '04-30 12:00']);
   });
 });
 
 test('"this and following" from the first occurrence edits the series itself', () => {
-  expect(edit(buildEvent(WEEKLY), { scope: 'following', ...AT_NOON }).events.size).toBe(1);
+  expect(editOccurrence(buildEvent(WEEKLY), { scope: 'following', ...AT_NOON }).events.size).toBe(
+    1,
+  );
 });
 
 test.each([
@@ -175,13 +191,16 @@ test.each([
 ])('the zone after a change of %s is that of whoever set the times', (_, values, timeZone) => {
   const event = buildEvent({ ...WEEKLY, timeZone: 'Europe/Lisbon' });
 
-  expect(getLastRow(edit(event, values)).timeZone).toBe(timeZone);
+  expect(getLastRow(editOccurrence(event, values)).timeZone).toBe(timeZone);
 });
 
 test('one occurrence of an all-day repeat keeps its date when copied', () => {
   const times = { allDay: true, start: '2027-03-03T00:00:00Z', end: '2027-03-04T00:00:00Z' };
 
-  const view = edit(buildEvent({ ...WEEKLY, ...times }), { date: '2027-03-10', scope: 'one' });
+  const view = editOccurrence(buildEvent({ ...WEEKLY, ...times }), {
+    date: '2027-03-10',
+    scope: 'one',
+  });
 
   expect(getLastRow(view)).toMatchObject({
     start: '2027-03-10T00:00:00Z',
@@ -194,7 +213,7 @@ test.each([
   ['following', ['03-03 10:00']],
   ['all', []],
 ])('deleting the second occurrence with scope %s leaves the others', (scope, expected) => {
-  expect(listStarts(remove(buildEvent(WEEKLY), '2027-03-10', scope))).toEqual(expected);
+  expect(listStarts(deleteOccurrence(buildEvent(WEEKLY), '2027-03-10', scope))).toEqual(expected);
 });
 
 describe('after the partner changed the series that an editor has open', () => {
@@ -223,11 +242,17 @@ describe('after the partner changed the series that an editor has open', () => {
   test('deleting this and following does not extend one that ends earlier', () => {
     const shortenedEvent = { ...openedEvent, repeat: { freq: 'weekly', until: '2027-03-03' } };
 
-    expect(listStarts(remove(shortenedEvent, '2027-03-24', 'following'))).toEqual(['03-03 10:00']);
+    expect(listStarts(deleteOccurrence(shortenedEvent, '2027-03-24', 'following'))).toEqual([
+      '03-03 10:00',
+    ]);
   });
 
   test('deleting a date that is already skipped lists it once', () => {
-    const view = remove({ ...openedEvent, excludedDates: ['2027-03-24'] }, '2027-03-24', 'one');
+    const view = deleteOccurrence(
+      { ...openedEvent, excludedDates: ['2027-03-24'] },
+      '2027-03-24',
+      'one',
+    );
 
     expect(getLastRow(view).excludedDates).toEqual(['2027-03-24']);
   });

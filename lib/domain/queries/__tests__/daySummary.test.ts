@@ -15,7 +15,7 @@ import { summarizeDay } from '../daySummary';
 
 const DATE = '2027-03-03';
 
-function summarize(shiftTypes, rows) {
+function summarizeShifts(shiftTypes, rows) {
   const shifts = shiftTypes.map((shiftType) => [shiftType, DATE]);
   return summarizeDay(buildViewWithShifts(shifts, { careNeeds: [buildCareNeed()], ...rows }), DATE);
 }
@@ -25,7 +25,7 @@ function parseTimes(start, end) {
 }
 
 test('the member who is free covers the whole period', () => {
-  expect(summarize([ANA_MORNING, LUIS_LATE]).covers).toEqual([
+  expect(summarizeShifts([ANA_MORNING, LUIS_LATE]).covers).toEqual([
     { kind: 'member', member: ANA, ...parseTimes('15:00', '20:00') },
   ]);
 });
@@ -33,7 +33,9 @@ test('the member who is free covers the whole period', () => {
 test('a caregiver hands over to the member who comes home', () => {
   const caregiverWindows = [buildCaregiverWindow({ end: '17:00' })];
 
-  const { covers } = summarize([{ ...ANA_LATE, end: '17:00' }, LUIS_LATE], { caregiverWindows });
+  const { covers } = summarizeShifts([{ ...ANA_LATE, end: '17:00' }, LUIS_LATE], {
+    caregiverWindows,
+  });
 
   expect(covers).toEqual([
     { kind: 'caregiver', caregiverName: 'Grandma', ...parseTimes('15:00', '17:00') },
@@ -42,18 +44,18 @@ test('a caregiver hands over to the member who comes home', () => {
 });
 
 test('a member known to be off is preferred to one whose shifts are missing', () => {
-  const { covers } = summarize([], { assignments: [buildAssignment({ userId: LUIS.id })] });
+  const { covers } = summarizeShifts([], { assignments: [buildAssignment({ userId: LUIS.id })] });
 
   expect(covers).toMatchObject([{ member: LUIS }]);
 });
 
 test('a provisional day names whose shifts are missing', () => {
-  expect(summarize([ANA_LATE])).toMatchObject({
+  expect(summarizeShifts([ANA_LATE])).toMatchObject({
     coverage: 'provisional',
     membersWithMissingShifts: [LUIS],
   });
 });
 
 test('an uncovered day lists its gap', () => {
-  expect(summarize([ANA_LATE, LUIS_LATE]).gaps).toMatchObject([parseTimes('15:00', '20:00')]);
+  expect(summarizeShifts([ANA_LATE, LUIS_LATE]).gaps).toMatchObject([parseTimes('15:00', '20:00')]);
 });
