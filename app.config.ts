@@ -2,7 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const LIGHT_BACKGROUND = '#EFEBE3';
 const DARK_BACKGROUND = '#12151A';
-const PRIMARY = '#6B4226';
+const LIGHT_PRIMARY = '#6B4226';
+const DARK_PRIMARY = '#DDBB8A';
 
 const apiBaseUrl = process.env.API_BASE_URL;
 if (apiBaseUrl !== undefined && !apiBaseUrl.startsWith('https://')) {
@@ -17,6 +18,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: LIGHT_PRIMARY,
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'app.twoshift',
@@ -43,9 +45,9 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-background-task',
-    '@react-native-community/datetimepicker',
-    ['expo-localization', { supportedLocales: ['en', 'es'] }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY }],
+    ['./plugins/withAndroidAccent.ts', { light: LIGHT_PRIMARY, dark: DARK_PRIMARY }],
+    ['expo-localization', { supportedLocales: ['en', 'es'], supportsRTL: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: LIGHT_PRIMARY }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',

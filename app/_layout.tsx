@@ -1,23 +1,20 @@
 import { Caveat_600SemiBold } from '@expo-google-fonts/caveat/600SemiBold';
 import { DMSerifDisplay_400Regular } from '@expo-google-fonts/dm-serif-display/400Regular';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { DialogProvider } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
-import { useColourScheme } from '@/contexts/ThemeContext';
-import { useStackOptions } from '@/hooks/useStackOptions';
+import { useNavigationTheme } from '@/hooks/useNavigationTheme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/feedback/CrashScreen';
 
 export default function RootLayout(): ReactElement | null {
   const session = useStore(useServices().stores.session);
-  const scheme = useColourScheme();
-  const stackOptions = useStackOptions();
+  const navigationTheme = useNavigationTheme();
   const [areFontsLoaded, fontError] = useFonts({ Caveat_600SemiBold, DMSerifDisplay_400Regular });
   const isReady = (areFontsLoaded || fontError !== null) && session.status !== 'restoring';
 
@@ -30,19 +27,20 @@ export default function RootLayout(): ReactElement | null {
   const isSignedIn = session.status === 'signedIn';
   const hasHousehold = isSignedIn && session.user.householdId !== null;
   return (
-    <DialogProvider>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <Stack screenOptions={stackOptions}>
-        <Stack.Protected guard={hasHousehold}>
-          <Stack.Screen name="(household)" />
-        </Stack.Protected>
-        <Stack.Protected guard={isSignedIn && !hasHousehold}>
-          <Stack.Screen name="onboarding" />
-        </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn}>
-          <Stack.Screen name="sign-in" />
-        </Stack.Protected>
-      </Stack>
-    </DialogProvider>
+    <ThemeProvider value={navigationTheme}>
+      <DialogProvider>
+        <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+          <Stack.Protected guard={hasHousehold}>
+            <Stack.Screen name="(household)" />
+          </Stack.Protected>
+          <Stack.Protected guard={isSignedIn && !hasHousehold}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isSignedIn}>
+            <Stack.Screen name="sign-in" />
+          </Stack.Protected>
+        </Stack>
+      </DialogProvider>
+    </ThemeProvider>
   );
 }

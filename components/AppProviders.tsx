@@ -7,6 +7,8 @@ import { ServicesContext } from '@/contexts/ServicesContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import type { Services } from '@/lib/services';
 
+import { SystemAppearance } from './SystemAppearance';
+
 /** Runs `services` for as long as it is mounted, and provides them to the routes. */
 export function AppProviders({
   services,
@@ -21,6 +23,7 @@ export function AppProviders({
     <ServicesContext value={services}>
       <I18nextProvider i18n={services.i18n}>
         <ThemeProvider>
+          <SystemAppearance />
           <GestureHandlerRootView>
             <KeyboardProvider>{children}</KeyboardProvider>
           </GestureHandlerRootView>

@@ -6,7 +6,6 @@ import { FirstSyncScreen } from '@/components/feedback/FirstSyncScreen';
 import { NotificationTapHandler } from '@/components/notifications/NotificationTapHandler';
 import { HouseholdViewContext } from '@/contexts/HouseholdViewContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { usePalette } from '@/contexts/ThemeContext';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -20,7 +19,6 @@ const EDITOR_OPTIONS: NativeStackNavigationOptions = {
 
 export default function HouseholdLayout(): ReactElement {
   const view = useStore(useServices().stores.replica, (state) => state.view);
-  const backgroundColor = usePalette().background;
 
   if (!view) return <FirstSyncScreen />;
 
@@ -29,7 +27,6 @@ export default function HouseholdLayout(): ReactElement {
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,
-          contentStyle: { backgroundColor },
           ...(route.name.startsWith('edit/') && EDITOR_OPTIONS),
         })}
       />

@@ -1,8 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useStackOptions } from '@/hooks/useStackOptions';
-
 export default function SignInLayout(): ReactElement {
-  return <Stack screenOptions={useStackOptions()} />;
+  return <Stack screenOptions={{ headerShown: false }} />;
 }

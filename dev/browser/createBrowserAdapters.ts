@@ -46,6 +46,10 @@ export function createBrowserAdapters(
     pushGateway,
     getDeviceLocale,
     dateTimePicker: { presentation: 'inline', Component: HtmlDateTimePicker },
+    setAppearance(appearance) {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
     showToast: (toast) => toastStore.setState({ toast }),
     shareText: async (text) => toastStore.setState({ toast: { text: `Shared: ${text}` } }),
     subscribeToNetwork,

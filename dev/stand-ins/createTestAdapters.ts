@@ -49,6 +49,7 @@ export function createTestAdapters(
     clock,
     generateId: createId,
     getDeviceLocale: () => TEST_LOCALE,
+    setAppearance: () => undefined,
     showToast: (toast) => void toasts.push(toast),
     shareText: async (text) => void sharedTexts.push(text),
     copyText: async (text) => void copiedTexts.push(text),

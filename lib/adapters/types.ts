@@ -112,6 +112,8 @@ export interface Adapters {
   clock: Clock;
   generateId(): string;
   getDeviceLocale(): DeviceLocale;
+  /** Sets the colour scheme of the views that the system draws for the app. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
   showToast(options: ToastOptions): void;
   shareText(text: string): Promise<void>;
   copyText(text: string): Promise<void>;

@@ -142,6 +142,16 @@ describe('this phone', () => {
     expect(services.stores.preferences.getState().appearance).toBe('dark');
   });
 
+  test("the system's own views follow the appearance", async () => {
+    const setAppearance = jest.fn();
+    await renderApp('/settings', { adapters: { setAppearance } });
+    await pressControl(/^Appearance/);
+
+    await pressControl('Dark', 'radio');
+
+    expect(setAppearance).toHaveBeenLastCalledWith('dark');
+  });
+
   test('another language applies at once', async () => {
     await renderApp('/settings');
     await pressControl(/^Language/);

@@ -4,7 +4,7 @@ import {
   addEventListener as addNetworkListener,
   configure as configureNetInfo,
 } from '@react-native-community/netinfo';
-import { Share } from 'react-native';
+import { Appearance, Share } from 'react-native';
 
 import type { Adapters } from '../types';
 
@@ -15,12 +15,8 @@ import { secureTokenStore } from './secureTokenStore';
 import { showSnackbar } from './showSnackbar';
 
 export function createDeviceAdapters(apiBaseUrl: string): Adapters {
-  // By default NetInfo polls a third party's host.
-  configureNetInfo({
-    reachabilityUrl: `${apiBaseUrl}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.status === 200,
-  });
+  // By default NetInfo polls a third party's host. Each sync already tests the server.
+  configureNetInfo({ reachabilityShouldRun: () => false });
 
   return {
     ...portableAdapters,
@@ -28,6 +24,8 @@ export function createDeviceAdapters(apiBaseUrl: string): Adapters {
     tokenStore: secureTokenStore,
     pushGateway: createLocalPushGateway(portableAdapters),
     dateTimePicker: nativeDateTimePicker,
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     showToast: showSnackbar,
     async shareText(message) {
       await Share.share({ message });
