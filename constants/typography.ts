@@ -30,5 +30,8 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+/** Android's largest text size. iOS goes past 3, where a row holds less than one word. */
+export const MAX_FONT_SCALE = 2;
+
 /** Caps the system's text size inside fixed geometry, such as the month grid and the tab bar. */
 export const COMPACT_FONT_SCALE = 1.3;

@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { DialogContext, type DialogRequest } from '@/contexts/DialogContext';
@@ -41,21 +41,27 @@ function Dialog({
   return (
     <Overlay label={title} position="center" onClose={() => closeWith(onCancel)}>
       <Card style={styles.dialog}>
-        <Text role="heading" variant="sheetTitle">
-          {title}
-        </Text>
-        {message !== undefined && <Text tone="secondary">{message}</Text>}
-        <Column gap="sm" style={styles.buttons}>
-          {options.map(({ label, isDestructive, onPress }) => (
-            <Button
-              key={label}
-              label={label}
-              variant={isDestructive ? 'danger' : regularVariant}
-              onPress={() => closeWith(onPress)}
-            />
-          ))}
-          <Button label={cancelLabel} variant="plain" onPress={() => closeWith(onCancel)} />
-        </Column>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <Text role="heading" variant="sheetTitle">
+            {title}
+          </Text>
+          {message !== undefined && <Text tone="secondary">{message}</Text>}
+          <Column gap="sm" style={styles.buttons}>
+            {options.map(({ label, isDestructive, onPress }) => (
+              <Button
+                key={label}
+                label={label}
+                variant={isDestructive ? 'danger' : regularVariant}
+                onPress={() => closeWith(onPress)}
+              />
+            ))}
+            <Button label={cancelLabel} variant="plain" onPress={() => closeWith(onCancel)} />
+          </Column>
+        </ScrollView>
       </Card>
     </Overlay>
   );
@@ -66,10 +72,11 @@ const styles = StyleSheet.create({
     zIndex: 1,
     width: '86%',
     maxWidth: 380,
-    gap: SPACING.sm,
-    padding: SPACING.xl,
-    paddingBottom: SPACING.md,
+    maxHeight: '86%',
+    padding: 0,
+    overflow: 'hidden',
     borderRadius: RADIUS.sheet,
   },
+  content: { gap: SPACING.sm, padding: SPACING.xl, paddingBottom: SPACING.md },
   buttons: { marginTop: SPACING.md },
 });

@@ -1,12 +1,18 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { Column } from './Stack';
 import { Text } from './Text';
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
+  // iOS has no live regions, so the error is announced explicitly.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="secondary" tone="danger">
+    <Text role="alert" variant="secondary" tone="danger">
       {message}
     </Text>
   );

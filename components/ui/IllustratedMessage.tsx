@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.sm,
   },
   message: { maxWidth: 300 },
-  actions: { marginTop: SPACING.sm },
+  actions: { minWidth: 160, marginTop: SPACING.sm },
 });

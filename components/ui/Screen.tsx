@@ -19,7 +19,7 @@ export function useTabBarClearance(): number {
 interface ScreenProps extends PropsWithChildren {
   /** Stays above the scrolling content. */
   header?: ReactNode;
-  /** Stays below the scrolling content and above the keyboard. */
+  /** Stays below the content. It rises with the keyboard, except where it would cover a list. */
   footer?: ReactNode;
   hasTabBar?: boolean;
   /** When false, `children` fill the screen without a gutter and do their own scrolling. */
@@ -60,7 +60,7 @@ export function Screen({
           children
         )}
         {footer && (
-          <KeyboardStickyView offset={{ opened: bottomOffset - SPACING.md }}>
+          <KeyboardStickyView enabled={isScrollable} offset={{ opened: bottomOffset - SPACING.md }}>
             <View
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
               style={[styles.footer, { backgroundColor, paddingBottom: bottomOffset }]}

@@ -1,12 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/spacing';
 import { usePalette } from '@/contexts/ThemeContext';
+import { useDragToClose } from '@/hooks/useDragToClose';
 import { useMotionDuration } from '@/hooks/useMotionDuration';
 
 import { IconButton } from './Button';
@@ -45,57 +47,77 @@ export function Sheet({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const animationDuration = useMotionDuration(200);
+  const drag = useDragToClose(onClose);
 
   return (
     <Overlay label={title} position="flex-end" onClose={onClose}>
       <Animated.View
         style={[
-          styles.sheet,
+          styles.frame,
           isFullHeight && styles.fullHeight,
-          {
-            marginTop: insets.top + SPACING.xl,
-            paddingBottom: insets.bottom + SPACING.lg,
-            backgroundColor: palette.background,
-            boxShadow: `0 0 0 1px ${palette.outline}`,
-            animationName: SLIDE_UP,
-            animationDuration,
-            animationTimingFunction: 'ease-out',
-          },
+          { marginTop: insets.top + SPACING.xl },
+          drag.style,
         ]}
       >
-        <Row>
-          <Column fills>
-            <Text role="heading" variant="sheetTitle">
-              {title}
-            </Text>
-            {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
-          </Column>
-          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-        </Row>
-        {isFullHeight ? (
-          children
-        ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        )}
-        {footer}
+        <Animated.View
+          style={[
+            styles.sheet,
+            {
+              paddingBottom: insets.bottom + SPACING.lg,
+              backgroundColor: palette.background,
+              boxShadow: `0 0 0 1px ${palette.outline}`,
+              animationName: SLIDE_UP,
+              animationDuration,
+              animationTimingFunction: 'ease-out',
+            },
+          ]}
+        >
+          <GestureDetector gesture={drag.gesture}>
+            <View collapsable={false}>
+              <View style={[styles.grabber, { backgroundColor: palette.outline }]} />
+              <Row>
+                <Column fills>
+                  <Text role="heading" variant="sheetTitle">
+                    {title}
+                  </Text>
+                  {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
+                </Column>
+                <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+              </Row>
+            </View>
+          </GestureDetector>
+          {isFullHeight ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {footer}
+        </Animated.View>
       </Animated.View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { zIndex: 1, flexShrink: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   sheet: {
-    zIndex: 1,
+    flexGrow: 1,
     flexShrink: 1,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
     gap: SPACING.md,
-    padding: GUTTER,
+    paddingHorizontal: GUTTER,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
   fullHeight: { flexGrow: 1, flexBasis: 0 },
+  grabber: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginTop: SPACING.sm,
+    marginBottom: SPACING.xs,
+    borderRadius: RADIUS.round,
+  },
   content: { gap: SPACING.md },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { TEXT_STYLES, type TextVariant } from '@/constants/typography';
+import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/constants/typography';
 import { usePalette } from '@/contexts/ThemeContext';
 
 type Tone = 'primary' | 'secondary' | 'accent' | 'danger';
@@ -38,6 +38,7 @@ export function Text({
   };
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         styles.text,

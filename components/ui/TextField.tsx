@@ -1,8 +1,8 @@
 import { type ReactElement, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/spacing';
-import { FONT_FAMILY } from '@/constants/typography';
+import { FONT_FAMILY, MAX_FONT_SCALE } from '@/constants/typography';
 import { useColourScheme, usePalette } from '@/contexts/ThemeContext';
 
 import { Field } from './Field';
@@ -38,9 +38,11 @@ export function TextField({
     <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         keyboardAppearance={scheme}
         placeholderTextColor={palette.textPlaceholder}
-        cursorColor={palette.primary}
+        // Android takes the cursor's colour from its theme.
+        selectionColor={Platform.select({ ios: palette.primary })}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

@@ -45,7 +45,7 @@ export function Touchable({
         style,
         { transform: [{ scale }], transitionProperty: 'transform', transitionDuration },
         isPressed && styles.pressed,
-        disabled && styles.disabled,
+        disabled && !pressableProps['aria-busy'] && styles.disabled,
       ]}
     />
   );
