@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SearchList } from '@/components/forms/SearchList';
-import { Button, Column, IllustratedMessage, Skeleton } from '@/components/ui';
+import { Button, Column, IllustratedMessage, RowGroup, Skeleton } from '@/components/ui';
 import { GUTTER, SPACING } from '@/constants/spacing';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -14,6 +14,24 @@ import { describeError } from '@/lib/api/describeError';
 import { sortByLabel } from '@/lib/locations/search';
 
 import { PickerScreen } from './PickerScreen';
+
+const SKELETON_LABEL_WIDTHS = [90, 130, 70, 150, 110, 80];
+
+function RegionsSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column gap="md" role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+      <Skeleton height={50} />
+      <RowGroup>
+        {SKELETON_LABEL_WIDTHS.map((width) => (
+          <Column key={width} style={styles.skeletonRow}>
+            <Skeleton width={width} height={16} />
+          </Column>
+        ))}
+      </RowGroup>
+    </Column>
+  );
+}
 
 export function HolidayRegionScreen(): ReactElement {
   const { t } = useTranslation();
@@ -32,18 +50,7 @@ export function HolidayRegionScreen(): ReactElement {
       title={t('settings.holidays.region')}
       message={t('settings.holidays.regionMessage')}
     >
-      {result.status === 'loading' && (
-        <Column
-          fills
-          gap="md"
-          role="progressbar"
-          aria-label={t('common.loading')}
-          style={styles.skeleton}
-        >
-          <Skeleton height={50} />
-          <Skeleton flex={1} />
-        </Column>
-      )}
+      {result.status === 'loading' && <RegionsSkeleton />}
       {result.status === 'failed' && (
         <IllustratedMessage
           icon={CloudOff}
@@ -71,4 +78,5 @@ export function HolidayRegionScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   skeleton: { paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
+  skeletonRow: { paddingVertical: 18 },
 });

@@ -29,6 +29,18 @@ test('sign-in', async ({ openPhone, captureScreen, t }) => {
   await captureScreen(page, 'sign-in-code-wrong');
 });
 
+test('waiting for the server', async ({ openPhone, captureScreen, t }) => {
+  const page = await openPhone(null);
+  const sendButton = page.getByRole('button', { name: t('auth.email.submit') });
+  // A route without a response leaves the request pending.
+  await page.route(`${API_BASE_URL}/auth/request`, () => undefined);
+
+  await page.getByLabel(t('auth.email.label')).fill(createEmail());
+  await sendButton.click();
+  await expect(sendButton).toHaveAttribute('aria-busy', 'true');
+  await captureScreen(page, 'sign-in-email-busy');
+});
+
 test('onboarding', async ({ openPhone, captureScreen, t }) => {
   const page = await openPhone(await signUp());
   const press = (name: string) => page.getByRole('button', { name }).click();

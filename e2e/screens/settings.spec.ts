@@ -1,5 +1,6 @@
 import type { Locator } from '@playwright/test';
 
+import { API_BASE_URL } from '../support/addresses';
 import { expect, test } from '../support/fixtures';
 import { createCouple, createSoleMember } from '../support/members';
 
@@ -24,6 +25,7 @@ test('settings of a couple', async ({ openPhone, captureScreen, t }) => {
 
   await page.context().setOffline(true);
   await press(t('settings.notifications.defaultReminder'));
+  await captureScreen(page, 'settings-default-reminder');
   await page.getByRole('radio').nth(1).click();
   await scrollToSection(t('settings.device.title'));
   await captureScreen(page, 'settings-offline');
@@ -66,6 +68,13 @@ test('settings of a sole member', async ({ openPhone, captureScreen, t }) => {
   await press(t('settings.household.join'));
   await expect(page.getByText(t('settings.household.joinNotice'))).toBeVisible();
   await captureScreen(page, 'settings-join');
+  await press(t('common.back'));
+
+  // A route without a response leaves the request pending.
+  await page.route(`${API_BASE_URL}/holidays/regions*`, () => undefined);
+  await press(t('settings.holidays.region'));
+  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
+  await captureScreen(page, 'settings-region-loading');
   await press(t('common.back'));
 
   await press(t('settings.memberTimeZone.title'));
