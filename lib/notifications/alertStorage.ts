@@ -2,20 +2,15 @@ import isDeepEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 import type { ServiceContext } from '@/lib/services';
-import { readRecord, removeRecords, type Validator, writeRecords } from '@/lib/storage/records';
+import { readRecord, type Validator, writeList } from '@/lib/storage/records';
 import type { Alert } from '@/lib/stores/createStores';
+
+import { raisedAlertSchema } from './alerts';
 
 const ALERTS_KEY = 'alerts';
 
 const alertsSchema: Validator<Alert[]> = z.array(
-  z.object({
-    category: z.enum(['reminders', 'conflicts', 'partnerChanges']),
-    refId: z.string(),
-    date: z.iso.date(),
-    dueAt: z.number(),
-    deliverAt: z.number(),
-    isRead: z.boolean(),
-  }),
+  raisedAlertSchema.extend({ deliverAt: z.number() }),
 );
 
 interface AlertStorage {
@@ -43,8 +38,7 @@ export function createAlertStorage({ adapters, stores }: ServiceContext): AlertS
     async save(alerts) {
       if (isDeepEqual(alerts, stores.notifications.getState().alerts)) return;
       stores.notifications.setState({ alerts });
-      if (alerts.length === 0) await removeRecords(adapters.storage, [ALERTS_KEY]);
-      else await writeRecords(adapters.storage, [[ALERTS_KEY, alerts]]);
+      await writeList(adapters.storage, ALERTS_KEY, alerts);
     },
   };
 }

@@ -1,15 +1,26 @@
 /** An alert only refers to rows, so its text and its relevance always follow the current view. */
+import { z } from 'zod';
+
 import { getPartner, type HouseholdView } from '@/lib/domain/householdView';
 import { type Conflict, listUpcomingConflicts } from '@/lib/domain/queries/conflicts';
 import type { LocalDate, Member } from '@/lib/domain/rows';
 import type { Occurrence } from '@/lib/domain/rules/occurrences';
 import { type Instant, toLocalDate } from '@/lib/domain/zones';
+import type { Validator } from '@/lib/storage/records';
 import type { Alert } from '@/lib/stores/createStores';
 
 import { findReminder, type Reminder } from './reminders';
 
 /** An alert to which quiet hours have not been applied yet. */
 export type RaisedAlert = Omit<Alert, 'deliverAt'>;
+
+export const raisedAlertSchema = z.object({
+  category: z.enum(['reminders', 'conflicts', 'partnerChanges']),
+  refId: z.string(),
+  date: z.iso.date(),
+  dueAt: z.number(),
+  isRead: z.boolean(),
+}) satisfies Validator<RaisedAlert>;
 
 export type AlertSubject =
   | { category: 'reminders'; occurrence: Occurrence }

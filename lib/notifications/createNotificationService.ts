@@ -7,12 +7,12 @@ import type { NotificationService, ServiceContext, Services } from '@/lib/servic
 import type { Alert, SessionState } from '@/lib/stores/createStores';
 import { createMutex } from '@/lib/sync/mutex';
 
+import { createAlertBacklog } from './alertBacklog';
 import { isUnread } from './alerts';
 import { createAlertStorage } from './alertStorage';
 import { batchAlerts } from './batchAlerts';
 import { composeNotifications, type PlannedNotification } from './composeNotifications';
 import { createScheduler } from './createScheduler';
-import { detectAlerts, type ViewUpdate } from './detectAlerts';
 import { createPermissionManager } from './permission';
 import { planAlerts } from './planAlerts';
 
@@ -30,11 +30,11 @@ export function createNotificationService(
   const { adapters, stores, i18n } = context;
   const { clock, pushGateway } = adapters;
   const alertStorage = createAlertStorage(context);
+  const backlog = createAlertBacklog(adapters);
   const { refreshPermission, register } = createPermissionManager(context, commitEdits);
   const updateSchedule = createScheduler(pushGateway);
   const runExclusive = createMutex();
 
-  let updates: ViewUpdate[] = [];
   let cancelTimer: (() => void) | null = null;
   let isActive = false;
   let hasCheckedToken = false;
@@ -76,18 +76,22 @@ export function createNotificationService(
   }
 
   async function reconcileView(): Promise<void> {
-    const [isGranted, alerts] = await Promise.all([refreshPermission(), alertStorage.load()]);
+    const [isGranted, alerts] = await Promise.all([
+      refreshPermission(),
+      alertStorage.load(),
+      backlog.load(),
+    ]);
     const { view } = stores.replica.getState();
     if (view === null) return;
     const now = clock.now();
-    const checkedUpdates = [...updates];
-    const { delivered, pending } = planAlerts(view, alerts, detectAlerts(checkedUpdates, now), now);
+    const { raisedAlerts, removeAlerts } = backlog.peek(now);
+    const { delivered, pending } = planAlerts(view, alerts, raisedAlerts, now);
     const notifications = isGranted ? buildNotifications(view, pending, now) : [];
     const isDue = ({ deliverAt }: { deliverAt: Instant }) => deliverAt <= now;
 
-    // When sending fails, the updates stay, so the next reconciliation raises their alerts again.
+    // When sending fails, the alerts stay in the backlog for the next reconciliation.
     if (isGranted) await sendNotifications(view.user.id, notifications.filter(isDue));
-    updates = updates.filter((update) => !checkedUpdates.includes(update));
+    removeAlerts();
 
     const markShown = (alert: Alert) =>
       isGranted && isDue(alert) ? { ...alert, isRead: true } : alert;
@@ -96,6 +100,7 @@ export function createNotificationService(
       await updateSchedule(laterNotifications, now);
     } finally {
       await alertStorage.save([...delivered, ...pending].map(markShown));
+      await backlog.save();
     }
     if (isGranted && isActive) await storeMissingToken(view);
   }
@@ -120,16 +125,13 @@ export function createNotificationService(
     hasCheckedToken = false;
     void runTask(async () => {
       await Promise.all([pushGateway.cancelAll(), alertStorage.load()]);
-      await alertStorage.save([]);
+      await Promise.all([alertStorage.save([]), backlog.clear()]);
     });
   }
 
-  stores.replica.subscribe(({ view: after, cause }, { view: before }) => {
-    if (before && after && cause !== 'firstPull') {
-      updates.push({ before, after, isPull: cause === 'pull' });
-    } else {
-      updates = [];
-    }
+  stores.replica.subscribe((state, previous) => {
+    backlog.addUpdate(state, previous);
+    if (state.cause === 'pull') void runTask(backlog.save);
     requestReconciliation();
   });
   // Not the view: a phone that has lost its cache has reminders but no view.

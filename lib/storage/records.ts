@@ -58,6 +58,17 @@ export async function removeRecords(
   if (keys.length > 0) await storage.multiRemove(keys);
 }
 
+/** Stores `items` under `key`. An empty list removes the key. */
+export async function writeList(
+  storage: KeyValueStorage,
+  key: string,
+  items: readonly unknown[],
+): Promise<void> {
+  await (items.length === 0
+    ? removeRecords(storage, [key])
+    : writeRecords(storage, [[key, items]]));
+}
+
 export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }

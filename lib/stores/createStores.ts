@@ -23,7 +23,7 @@ export type ViewUpdateCause =
   | 'cleared';
 
 /** `subscribe((state, previousState) => …)` observes each update of the view with its cause. */
-interface ReplicaState {
+export interface ReplicaState {
   /** Null without a household, and until the first pull or the cache has been read. */
   view: HouseholdView | null;
   cause: ViewUpdateCause;

@@ -67,6 +67,44 @@ test('a restart repeats no notification', async () => {
   expect(listDeliveredTitles(phone)).toEqual(['Nobody is free']);
 });
 
+describe('when the process dies between a pull and its reconciliation', () => {
+  /** The clock stands still, so the first process never reconciles. */
+  async function pullPartnerChange() {
+    const phone = await startNotifiedPhone({ rows: CARE_ROWS });
+    phone.server.commitEdits(LUIS.id, [PARTNER_CHANGE]);
+    await waitUntilIdle();
+    return phone;
+  }
+
+  test('the next process sends the notification', async () => {
+    const phone = await pullPartnerChange();
+
+    await runBackgroundTask(phone);
+
+    expect(listDeliveredTitles(phone)).toEqual(['Luis changed a shift']);
+  });
+
+  test('the process after that does not repeat it', async () => {
+    const phone = await pullPartnerChange();
+    await runBackgroundTask(phone);
+
+    await runBackgroundTask(phone);
+
+    expect(listDeliveredTitles(phone)).toHaveLength(1);
+  });
+});
+
+test('signing out before a reconciliation leaves no alert on the phone', async () => {
+  const phone = await startNotifiedPhone({ rows: CARE_ROWS });
+  phone.server.commitEdits(LUIS.id, [PARTNER_CHANGE]);
+  await waitUntilIdle();
+
+  await phone.services.account.signOut();
+  await waitUntilIdle();
+
+  expect(listStoredKeys(phone, '')).toEqual([]);
+});
+
 test('damaged stored alerts do not cost a reminder', async () => {
   const phone = await startNotifiedPhone({ rows: REMINDER_ROWS });
   phone.adapters.storage.values.set('alerts', '{');
