@@ -1,3 +1,5 @@
+import re
+
 import pytest
 from django.db import connection
 from rest_framework.test import APIClient
@@ -81,3 +83,14 @@ def outsider_client(create_client, outsider):
 @pytest.fixture
 def newcomer_client(create_client, newcomer):
     return create_client(newcomer)
+
+
+@pytest.fixture
+def request_code(client, mailoutbox):
+    """A function that requests a sign-in code and returns it from the e-mail."""
+
+    def request_and_read_code(email, **fields):
+        client.post("/auth/request", {"email": email, **fields})
+        return re.search(r"\d{6}", mailoutbox[-1].body)[0]
+
+    return request_and_read_code

@@ -1329,7 +1329,8 @@ components:
         createdBy:
           type: string
           format: uuid
-          readOnly: true
+          description: Set by the server. In an upsert, the creator that `requires`
+            is relative to.
         title:
           type: string
           maxLength: 80
@@ -1420,6 +1421,11 @@ components:
         ownerId:
           type: string
           description: A member's id, or `shared`.
+        createdBy:
+          type: string
+          format: uuid
+          description: Set by the server. In an upsert, the creator that `requires`
+            is relative to.
         title:
           type: string
           minLength: 1

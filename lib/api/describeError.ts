@@ -13,6 +13,7 @@ const MESSAGE_KEY_BY_CODE = new Map<string, ParseKeys>([
   ['full', 'api.householdFull'],
   ['expired', 'api.codeExpired'],
   ['already_member', 'api.alreadyMember'],
+  ['limit_exceeded', 'api.joinLimitExceeded'],
 ]);
 
 /** Returns the sentence that tells a user why an operation of `Services` failed. */

@@ -18,13 +18,13 @@ class AffectedDates:
         """Add the dates on which the live `row` takes part in detection, and one on each side."""
         match row:
             case ShiftAssignment():
-                reach = DateRange(row.date, row.date).extend(
+                busy_dates = DateRange(row.date, row.date).extend(
                     MAX_DAYS_BEFORE_SHIFT, MAX_DAYS_AFTER_SHIFT
                 )
-                self.ranges.add(reach.extend(1, 1))
+                self.ranges.add(busy_dates.extend(1, 1))
             case Event(repeat_frequency=Event.Frequency.NONE):
                 # A household date is within one day of the UTC date.
-                reach = DateRange(row.start.date(), row.end.date()).extend(1, 1)
-                self.ranges.add(reach.extend(1, 1))
+                busy_dates = DateRange(row.start.date(), row.end.date()).extend(1, 1)
+                self.ranges.add(busy_dates.extend(1, 1))
             case Event() | ShiftType() | RecurringWindow():
                 self.includes_upcoming = True

@@ -1,19 +1,16 @@
 """The e-mail about the next day's conflicts, which also reaches a member whose app is closed."""
 
-import logging
 from datetime import date, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from django.core.mail import send_mail
-from django.template.loader import render_to_string
 from django.utils import timezone, translation
 
 from accounts.models import User
 from conflicts.models import Conflict, EveningEmail
+from core.errors import EmailUnavailableError
+from core.mail import send_templated_email
 from households.models import Household
-
-logger = logging.getLogger(__name__)
 
 # Every run during this local hour sends what is still unsent, which retries a failed delivery.
 SENDING_HOUR = 18
@@ -45,9 +42,7 @@ def email_conflicts(*, household_id: UUID, day: date) -> None:
             continue
         try:
             _send_email(user, day, own_conflicts)
-        except OSError as error:
-            # The text of an SMTP error can quote the recipient.
-            logger.error("Sending an evening e-mail failed with %s.", type(error).__name__)
+        except EmailUnavailableError:
             EveningEmail.objects.filter(user=user).delete()
 
 
@@ -70,9 +65,11 @@ def _send_email(user: User, day: date, conflicts: list[Conflict]) -> None:
         ],
     }
     with translation.override(user.language), timezone.override(zone):
-        subject = render_to_string(f"conflicts/{user.language}/evening_subject.txt", context)
-        body = render_to_string(f"conflicts/{user.language}/evening_body.txt", context)
-    send_mail(subject.strip(), body, from_email=None, recipient_list=[user.email])
+        send_templated_email(
+            template_prefix=f"conflicts/{user.language}/evening",
+            context=context,
+            recipient=user.email,
+        )
 
 
 def _list_local_intervals(conflict: Conflict, zone: ZoneInfo) -> list[dict[str, datetime]]:

@@ -22,7 +22,7 @@ def list_affected_dates(household: Household, affected: AffectedDates, today: da
         later_conflicts = Conflict.objects.filter(household=household, date__gt=upcoming.last)
         unresolved = later_conflicts.exclude(state=Conflict.State.RESOLVED)
         dates.update(upcoming.list_dates(), unresolved.values_list("date", flat=True))
-    return _drop_distant_dates(dates, today)
+    return _filter_allowed_dates(dates, today)
 
 
 def add_occurrence_starts(schedule: Schedule, dates: set[date], today: date) -> set[date]:
@@ -38,7 +38,7 @@ def add_occurrence_starts(schedule: Schedule, dates: set[date], today: date) -> 
                 span = get_local_date_range(occurrence, schedule.zone)
                 if overlap := dates.intersection(span.list_dates()):
                     extended_dates.update(DateRange(span.first, max(overlap)).list_dates())
-    return _drop_distant_dates(extended_dates, today)
+    return _filter_allowed_dates(extended_dates, today)
 
 
 def split_into_ranges(dates: set[date], max_day_count: int) -> Iterator[DateRange]:
@@ -52,6 +52,6 @@ def split_into_ranges(dates: set[date], max_day_count: int) -> Iterator[DateRang
     yield DateRange(first, last)
 
 
-def _drop_distant_dates(dates: set[date], today: date) -> set[date]:
+def _filter_allowed_dates(dates: set[date], today: date) -> set[date]:
     allowed = DateRange(today, today).extend(MAX_DAYS_BACK, MAX_DAYS_AHEAD)
     return set(filter(allowed.includes, dates))

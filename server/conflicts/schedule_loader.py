@@ -8,12 +8,12 @@ from django.db.models import Q
 
 from conflicts.detection.local_time import DateRange, Period, resolve_date_range, to_datetime
 from conflicts.detection.schedule import Event, Schedule, Shift, Window
-from conflicts.detection.shifts import get_reaching_shift_dates, select_periods
+from conflicts.detection.shifts import get_overlapping_shift_dates, select_periods
 from households.models import Household
 from schedules import models
 from schedules.limits import MAX_EVENT_DURATION_BY_FREQUENCY
 
-# Covers a care window or a short event that sticks out of the range, in any zone.
+# Covers a care window or a short event that extends past the range, in any zone.
 MARGIN_DAYS = 3
 REPEATING_FREQUENCIES = [value for value in models.Event.Frequency.values if value != "none"]
 
@@ -29,7 +29,7 @@ def load_schedule(*, household: Household, dates: DateRange) -> Schedule:
     return Schedule(
         zone=ZoneInfo(household.time_zone),
         zone_by_member_id={str(user_id): ZoneInfo(zone) for user_id, zone in members.items()},
-        shifts=_load_shifts(list(members), get_reaching_shift_dates(loaded_dates)),
+        shifts=_load_shifts(list(members), get_overlapping_shift_dates(loaded_dates)),
         events=events,
         care_needs=_load_windows(models.CareNeed, household, loaded_dates),
         caregiver_windows=_load_windows(models.CaregiverWindow, household, loaded_dates),

@@ -92,7 +92,7 @@ def rebuild_conflicts(*, household: Household) -> None:
 
 @transaction.atomic
 def refresh_upcoming_conflicts(*, household_id: UUID) -> None:
-    """Recompute the next 60 days in a write of its own, and tell the phones of any change."""
+    """Recompute the next 60 days in its own transaction, and broadcast any change."""
     household = begin_household_write(household_id=household_id)
     if recompute_conflicts(household=household, affected=AffectedDates(includes_upcoming=True)):
         broadcast_change(household_id=household.id)

@@ -27,13 +27,6 @@ def get_time_zone_names() -> set[str]:
     return available_timezones() - {"localtime", "Factory"}
 
 
-class TextField(serializers.CharField):
-    """Trimmed text without NUL, of at most `max_length` code points."""
-
-    def __init__(self, *, max_length: int, **options: Any) -> None:
-        super().__init__(max_length=max_length, **options)
-
-
 class TimeZoneField(serializers.CharField):
     default_error_messages = {"unknown": "Must be an IANA time zone, such as Europe/Madrid."}
 

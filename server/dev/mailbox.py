@@ -11,7 +11,9 @@ class MailboxBackend(console.EmailBackend):
 
     def send_messages(self, email_messages: Sequence[EmailMessage]) -> int:
         MailboxMessage.objects.bulk_create(
-            MailboxMessage(recipient=recipient, subject=message.subject, body=message.body)
+            MailboxMessage(
+                recipient=recipient, subject=str(message.subject), body=str(message.body)
+            )
             for message in email_messages
             for recipient in message.to
         )

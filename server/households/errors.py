@@ -30,3 +30,8 @@ class NoHouseholdError(APIException):
     status_code = status.HTTP_409_CONFLICT
     default_code = "no_household"
     default_detail = "The user does not belong to a household."
+
+
+class RowLimitExceededError(APIException):
+    status_code = status.HTTP_400_BAD_REQUEST
+    default_code = "limit_exceeded"

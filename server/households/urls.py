@@ -1,8 +1,5 @@
 from django.urls import path
 
-from households.views import CreateHouseholdView, RenewInviteView
+from households.views import RenewInviteView
 
-urlpatterns = [
-    path("households", CreateHouseholdView.as_view()),
-    path("households/invite", RenewInviteView.as_view()),
-]
+urlpatterns = [path("households/invite", RenewInviteView.as_view())]

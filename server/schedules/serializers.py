@@ -9,7 +9,7 @@ from rest_framework import serializers
 from rest_framework.exceptions import ValidationError
 
 from core.choices import Colour, ReminderMinutes
-from core.fields import BoundedDateField, InstantField, LocalTimeField, TextField, TimeZoneField
+from core.fields import BoundedDateField, InstantField, LocalTimeField, TimeZoneField
 from core.limits import MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_SHIFT_CODE_LENGTH, MAX_TITLE_LENGTH
 from schedules import limits
 from schedules.fields import BoundedListField, DateSetField, EventOwnerField
@@ -32,8 +32,8 @@ class SyncedRowSerializer(serializers.Serializer[Any]):
 
 class ShiftTypeSerializer(SyncedRowSerializer):
     ownerId = serializers.UUIDField(source="owner_id", read_only=True)
-    name = TextField(max_length=MAX_NAME_LENGTH)
-    code = TextField(max_length=MAX_SHIFT_CODE_LENGTH)
+    name = serializers.CharField(max_length=MAX_NAME_LENGTH)
+    code = serializers.CharField(max_length=MAX_SHIFT_CODE_LENGTH)
     colour = serializers.ChoiceField(Colour.choices)
     isDayOff = serializers.BooleanField(source="is_day_off")
     start = LocalTimeField(allow_null=True)
@@ -64,7 +64,7 @@ class ShiftTypeSerializer(SyncedRowSerializer):
 
 class PatternSerializer(SyncedRowSerializer):
     ownerId = serializers.UUIDField(source="owner_id", read_only=True)
-    name = TextField(max_length=MAX_NAME_LENGTH)
+    name = serializers.CharField(max_length=MAX_NAME_LENGTH)
     steps = BoundedListField(
         child=serializers.UUIDField(allow_null=True),
         min_length=1,
@@ -109,9 +109,13 @@ class RepeatSerializer(serializers.Serializer[Event]):
 
 class EventSerializer(SyncedRowSerializer):
     ownerId = EventOwnerField(source="owner_id")
-    createdBy = serializers.UUIDField(source="created_by_id", read_only=True)
-    title = TextField(max_length=MAX_TITLE_LENGTH)
-    note = TextField(max_length=MAX_NOTE_LENGTH, allow_blank=True)
+    createdBy = serializers.UUIDField(
+        source="created_by_id",
+        required=False,
+        help_text="Set by the server. In an upsert, the creator that `requires` is relative to.",
+    )
+    title = serializers.CharField(max_length=MAX_TITLE_LENGTH)
+    note = serializers.CharField(max_length=MAX_NOTE_LENGTH, allow_blank=True)
     start = InstantField()
     end = InstantField()
     allDay = serializers.BooleanField(source="all_day")
@@ -165,8 +169,8 @@ class RecurringWindowSerializer(SyncedRowSerializer):
 
 class CareNeedSerializer(RecurringWindowSerializer):
     # As with AssignmentSerializer.source, Field.label is not shadowed.
-    label = TextField(max_length=MAX_NAME_LENGTH)  # type: ignore[assignment]
+    label = serializers.CharField(max_length=MAX_NAME_LENGTH)  # type: ignore[assignment]
 
 
 class CaregiverWindowSerializer(RecurringWindowSerializer):
-    caregiverName = TextField(source="caregiver_name", max_length=MAX_NAME_LENGTH)
+    caregiverName = serializers.CharField(source="caregiver_name", max_length=MAX_NAME_LENGTH)

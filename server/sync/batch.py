@@ -1,6 +1,4 @@
 from collections import Counter, defaultdict
-from collections.abc import Iterable
-from dataclasses import dataclass
 from functools import cached_property
 from typing import TypeVar, cast
 from uuid import UUID
@@ -13,25 +11,9 @@ from conflicts.services import StateRequest
 from households.models import Household, SyncedRow
 from schedules.bulk import upsert_rows
 from sync.change import ChangeRejectedError, RejectionCode
+from sync.row_limits import ROW_LIMITS, RowLimit
 
 Row = TypeVar("Row", bound=SyncedRow)
-
-
-@dataclass(frozen=True, eq=False)
-class RowLimit:
-    """The most live rows of `model` that a household, or each of its members, may have."""
-
-    model: type[SyncedRow]
-    max_count: int
-    description: str
-    is_per_member: bool = False
-    # A (field name, value) pair: rows with that value are not counted.
-    exemption: tuple[str, str] | None = None
-
-    def counts_row(self, row: SyncedRow | None) -> bool:
-        if row is None or row.deleted:
-            return False
-        return self.exemption is None or getattr(row, self.exemption[0]) != self.exemption[1]
 
 
 class Batch:
@@ -65,15 +47,18 @@ class Batch:
     def list_live_rows(self, model: type[Row]) -> list[Row]:
         return [cast(Row, row) for row in self._rows[model].values() if not row.deleted]
 
-    def put_row(self, row: SyncedRow, limits: Iterable[RowLimit] = ()) -> None:
+    def put_row(self, row: SyncedRow) -> None:
         """Replace the row with the id of `row`, a new object, unless that exceeds a limit."""
         model = type(row)
         previous = self._rows[model].get(row.id)
-        increments = {limit: limit.counts_row(row) - limit.counts_row(previous) for limit in limits}
+        increments = {
+            limit: limit.counts_row(row) - limit.counts_row(previous)
+            for limit in ROW_LIMITS
+            if limit.model is model
+        }
         for limit, increment in increments.items():
             if increment > 0 and self._count_rows(limit) >= limit.max_count:
-                message = f"The limit is {limit.max_count} {limit.description}."
-                raise ChangeRejectedError(RejectionCode.LIMIT_EXCEEDED, message)
+                raise ChangeRejectedError(RejectionCode.LIMIT_EXCEEDED, limit.message)
         self._added_counts.update(increments)
 
         for version in (previous, row):
@@ -94,9 +79,7 @@ class Batch:
 
     def _count_rows(self, limit: RowLimit) -> int:
         if limit not in self._stored_counts:
-            scope = Q(owner=self.user) if limit.is_per_member else Q(household=self.household)
-            rows = limit.model._default_manager.filter(scope, deleted=False)
-            if limit.exemption:
-                rows = rows.exclude(Q(limit.exemption))
-            self._stored_counts[limit] = rows.count()
+            self._stored_counts[limit] = limit.count_stored_rows(
+                user=self.user, household=self.household
+            )
         return self._stored_counts[limit] + self._added_counts[limit]

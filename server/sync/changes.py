@@ -23,7 +23,7 @@ def apply_changes(*, user: User, changes: Sequence[Any]) -> list[dict[str, str]]
     """Apply `changes`, given in their wire format, in order. Return one result for each."""
     valid_changes: dict[int, Change] = {}
     outcomes: dict[int, Outcome] = {}
-    # Validation comes before the transaction, so that it does not hold up other writers.
+    # Validation comes before the transaction, so that it does not block other writers.
     for index, data in enumerate(changes):
         try:
             valid_changes[index] = parse_change(data)

@@ -63,8 +63,8 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
         self.groups = groups = await _list_groups(token)
         for group in groups:
             await self.channel_layer.group_add(group, self.channel_name)
-        # Messages sent before the subscription reached nobody. So check the membership again,
-        # and have the phone pull once.
+        # Messages sent before the subscription are lost, so check the membership again and
+        # trigger one pull.
         if groups and groups == await _list_groups(token):
             self.is_subscribed = True
             await self.household_changed({})

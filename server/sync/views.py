@@ -5,10 +5,14 @@ from rest_framework.response import Response
 
 from accounts.views import AuthenticatedView
 from core.serializers import ErrorSerializer
-from households.serializers import HouseholdSerializer, JoinHouseholdSerializer
+from households.serializers import (
+    CreateHouseholdSerializer,
+    HouseholdSerializer,
+    JoinHouseholdSerializer,
+)
 from sync.change_serializers import ChangeResultsSerializer, ChangesSerializer
 from sync.changes import apply_changes
-from sync.membership import delete_account, join_household, leave_household
+from sync.membership import create_household, delete_account, join_household, leave_household
 from sync.pull import pull_changes
 from sync.pull_serializers import PullQuerySerializer, PullSerializer
 
@@ -33,6 +37,20 @@ class ChangesView(AuthenticatedView):
         serializer = ChangesSerializer(data=request.data)
         serializer.is_valid(raise_exception=True)
         return Response({"results": apply_changes(user=self.user, **serializer.validated_data)})
+
+
+class CreateHouseholdView(AuthenticatedView):
+    @extend_schema(
+        operation_id="createHousehold",
+        request=CreateHouseholdSerializer,
+        responses={201: HouseholdSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        """Create a household. A user who already has one gets that household, unchanged."""
+        serializer = CreateHouseholdSerializer(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        household = create_household(user=self.user, **serializer.validated_data)
+        return Response(HouseholdSerializer(household).data, status=status.HTTP_201_CREATED)
 
 
 class JoinHouseholdView(AuthenticatedView):

@@ -12,6 +12,11 @@ test.each([
   [404, 'not_found', 'Code not found'],
   [409, 'full', 'Household already has two members'],
   [410, 'expired', 'Code expired'],
+  [
+    400,
+    'limit_exceeded',
+    'Together you have more events, care needs or caregivers than one household can hold. Delete some, then try again.',
+  ],
   [null, 'network', "Can't reach Twoshift. Check your connection and try again."],
   [503, 'email_unavailable', "We can't send e-mail right now. Try again in a few minutes."],
   [502, 'unknown', 'Twoshift is having trouble right now. Try again in a moment.'],

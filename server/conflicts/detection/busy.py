@@ -7,7 +7,7 @@ from conflicts.detection.intervals import Interval, intersect_intervals, merge_i
 from conflicts.detection.local_time import get_local_date_range
 from conflicts.detection.recurrence import list_occurrences
 from conflicts.detection.schedule import Event, Schedule
-from conflicts.detection.shifts import get_reaching_shift_dates, list_shift_intervals
+from conflicts.detection.shifts import get_overlapping_shift_dates, list_shift_intervals
 
 
 class Occurrence(NamedTuple):
@@ -31,7 +31,7 @@ def list_schedule_occurrences(schedule: Schedule, bounds: Interval) -> list[Occu
 
 def group_shift_intervals(schedule: Schedule, bounds: Interval) -> dict[str, list[ShiftInterval]]:
     """Return by member id, sorted, the busy time of every shift that can overlap `bounds`."""
-    dates = get_reaching_shift_dates(get_local_date_range(bounds, schedule.zone))
+    dates = get_overlapping_shift_dates(get_local_date_range(bounds, schedule.zone))
     return {
         member_id: sorted(
             ShiftInterval(interval, shift.id)

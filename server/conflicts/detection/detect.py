@@ -55,16 +55,18 @@ def detect_conflicts(schedule: Schedule, dates: DateRange) -> list[DetectedConfl
     if not schedule.zone_by_member_id:
         return []
     bounds = resolve_date_range(dates, schedule.zone)
-    checked_occurrences = list_schedule_occurrences(schedule, bounds)
-    # The instant before `bounds` shows whether an interval started on an earlier date, and an
-    # interval that starts inside `bounds` can last until its window or occurrence ends.
-    latest_end = max((item.interval.end for item in checked_occurrences), default=bounds.end)
-    busy_bounds = Interval(bounds.start - 1, max(latest_end, bounds.end + MAX_PERIOD_DURATION))
-    shift_intervals = group_shift_intervals(schedule, busy_bounds)
+    busy_bounds = _add_margins(bounds)
     occurrences = list_schedule_occurrences(schedule, busy_bounds)
+    checked_occurrences = [item for item in occurrences if item.interval.overlaps(bounds)]
+    # An interval that starts inside `bounds` can last until its occurrence ends.
+    latest_end = max((item.interval.end for item in checked_occurrences), default=bounds.end)
+    if latest_end > busy_bounds.end:
+        busy_bounds = Interval(busy_bounds.start, latest_end)
+        occurrences = list_schedule_occurrences(schedule, busy_bounds)
+    shift_intervals = group_shift_intervals(schedule, busy_bounds)
 
     violations = chain(
-        _find_uncovered(schedule, shift_intervals, occurrences, bounds, busy_bounds),
+        _find_uncovered(schedule, shift_intervals, occurrences, bounds),
         _find_self_overlaps(shift_intervals, checked_occurrences),
         _find_both_unavailable(shift_intervals, occurrences),
         _find_either_unavailable(shift_intervals, occurrences),
@@ -80,20 +82,27 @@ def detect_conflicts(schedule: Schedule, dates: DateRange) -> list[DetectedConfl
     )
 
 
+def _add_margins(bounds: Interval) -> Interval:
+    """Extend `bounds` to the end of every period that starts inside it.
+
+    The added instant before `bounds` shows whether an interval started on an earlier date.
+    """
+    return Interval(bounds.start - 1, bounds.end + MAX_PERIOD_DURATION)
+
+
 def _find_uncovered(
     schedule: Schedule,
     shift_intervals: dict[str, list[ShiftInterval]],
     occurrences: list[Occurrence],
     bounds: Interval,
-    busy_bounds: Interval,
 ) -> Iterator[Violation]:
     member_ids = tuple(sorted(shift_intervals))
-    without_children = [item for item in occurrences if not item.event.provides_childcare]
-    all_busy = find_all_busy(merge_busy_intervals(shift_intervals, without_children).values())
+    without_childcare = [item for item in occurrences if not item.event.provides_childcare]
+    all_busy = find_all_busy(merge_busy_intervals(shift_intervals, without_childcare).values())
     caregiver_time = merge_intervals(
         interval
         for window in schedule.caregiver_windows
-        for interval in list_window_intervals(window, busy_bounds, schedule.zone)
+        for interval in list_window_intervals(window, _add_margins(bounds), schedule.zone)
     )
     gaps = subtract_intervals(all_busy, caregiver_time)
     for care_need in schedule.care_needs:
@@ -130,7 +139,7 @@ def _find_both_unavailable(
     member_ids = tuple(sorted(shift_intervals))
     others = [item for item in occurrences if item.event.requires != "both"]
     any_busy = merge_intervals(chain(*merge_busy_intervals(shift_intervals, others).values()))
-    # An occurrence covers its own time once, so a second cover there is something else.
+    # `checked` includes each occurrence once, so an overlap with it is other busy time.
     overlaps = find_overlaps(chain(any_busy, (item.interval for item in checked)))
     for event, interval, _ in checked:
         intervals = clip_intervals(overlaps, interval)

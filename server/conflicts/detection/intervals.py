@@ -50,9 +50,9 @@ def subtract_intervals(merged: list[Interval], removed: list[Interval]) -> list[
     remainder: list[Interval] = []
     for interval in merged:
         start = interval.start
-        for hole in clip_intervals(removed, interval):
-            remainder.append(Interval(start, hole.start))
-            start = hole.end
+        for removed_part in clip_intervals(removed, interval):
+            remainder.append(Interval(start, removed_part.start))
+            start = removed_part.end
         remainder.append(Interval(start, interval.end))
     return [interval for interval in remainder if not interval.is_empty()]
 

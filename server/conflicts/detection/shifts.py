@@ -18,7 +18,7 @@ MAX_DAYS_AFTER_SHIFT = 3
 Times = tuple[time | None, time | None]
 
 
-def get_reaching_shift_dates(dates: DateRange) -> DateRange:
+def get_overlapping_shift_dates(dates: DateRange) -> DateRange:
     """Return the dates whose shifts can have busy time on `dates`."""
     return dates.extend(MAX_DAYS_AFTER_SHIFT, MAX_DAYS_BEFORE_SHIFT)
 

@@ -11,9 +11,8 @@ TUESDAY_EVENING_IN_MADRID = datetime(2027, 3, 2, 17, tzinfo=UTC)
 
 
 @pytest.fixture(autouse=True)
-def clock(time_machine):
-    time_machine.move_to(TUESDAY_EVENING_IN_MADRID, tick=False)
-    return time_machine
+def evening(clock):
+    clock.move_to(TUESDAY_EVENING_IN_MADRID)
 
 
 @pytest.fixture

@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime, timedelta
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
@@ -6,19 +6,13 @@ import pytest
 from conflicts.models import Conflict
 from conflicts.tasks import detect_upcoming_conflicts, queue_nightly_detection
 from conflicts.tests.factories import ConflictFactory
+from core.tests.clock import NOW
 from schedules.tests.factories import CareNeedFactory, ShiftAssignmentFactory
-
-TODAY = date(2027, 3, 1)
-
-
-@pytest.fixture(autouse=True)
-def clock(time_machine):
-    time_machine.move_to(datetime(2027, 3, 1, 2, tzinfo=UTC), tick=False)
 
 
 def create_gap(user, days_ahead=1):
     CareNeedFactory(household=user.membership.household)
-    ShiftAssignmentFactory(user=user, date=TODAY + timedelta(days_ahead))
+    ShiftAssignmentFactory(user=user, date=NOW.date() + timedelta(days_ahead))
 
 
 @pytest.mark.parametrize(("days_ahead", "conflict_count"), [(0, 1), (60, 1), (61, 0)])

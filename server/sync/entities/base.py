@@ -8,7 +8,7 @@ from rest_framework.serializers import Serializer
 
 from schedules.limits import MAX_EXCLUDED_DATE_COUNT
 from schedules.models import Event, RecurringWindow
-from sync.batch import Batch, Row, RowLimit
+from sync.batch import Batch, Row
 from sync.change import AcceptedStatus, Change, ChangeRejectedError, RejectionCode
 
 
@@ -31,7 +31,6 @@ class RowEntity(Entity, Generic[Row]):
     """Rows that members create, replace and delete. The latest `updatedAt` wins."""
 
     model: type[Row]
-    limits: tuple[RowLimit, ...] = ()
 
     def get_editor_id(self, row: Row) -> UUID | None:
         """Return the only member who may change `row`, or None when both may."""
@@ -41,7 +40,7 @@ class RowEntity(Entity, Generic[Row]):
         """Set the fields of an upserted `row` that the server decides, and check its references."""
 
     def complete_deletion(self, batch: Batch, tombstone: Row) -> None:
-        """Clear whatever must not outlive a deleted row."""
+        """Erase the text of a deleted row and the references to it, where the entity has any."""
 
     def load_rows(self, batch: Batch, changes: list[Change]) -> None:
         batch.load_rows(self.model, Q(id__in={change.payload["id"] for change in changes}))
@@ -51,7 +50,7 @@ class RowEntity(Entity, Generic[Row]):
         if stored is not None:
             self._check_edit_rights(batch, stored)
             if change.payload["updated_at"] < stored.updated_at:
-                self._keep_excluded_dates(batch, change, stored)
+                self._apply_excluded_dates(batch, change, stored)
                 return AcceptedStatus.SUPERSEDED
         if change.op == "upsert":
             self._upsert_row(batch, change, stored)
@@ -71,14 +70,14 @@ class RowEntity(Entity, Generic[Row]):
             payload = payload | {"excluded_dates": _merge_excluded_dates(change, stored)}
         row = self.model(household_id=batch.household.id, **payload)
         self.complete_row(batch, row, stored)
-        batch.put_row(row, self.limits)
+        batch.put_row(row)
 
     def _delete_row(self, batch: Batch, change: Change, stored: Row) -> None:
         tombstone = copy_row(stored, deleted=True, updated_at=change.payload["updated_at"])
         self.complete_deletion(batch, tombstone)
-        batch.put_row(tombstone, self.limits)
+        batch.put_row(tombstone)
 
-    def _keep_excluded_dates(self, batch: Batch, change: Change, stored: Row) -> None:
+    def _apply_excluded_dates(self, batch: Batch, change: Change, stored: Row) -> None:
         """Apply the dates that a superseded upsert cancelled or restored, and nothing else."""
         if change.base_excluded_dates is not None and not stored.deleted:
             batch.put_row(copy_row(stored, excluded_dates=_merge_excluded_dates(change, stored)))

@@ -1,31 +1,25 @@
 from uuid import UUID
 
-from schedules.limits import MAX_EVENTS_PER_HOUSEHOLD, MAX_REPEATING_EVENTS_PER_HOUSEHOLD
 from schedules.models import Event
 from schedules.serializers import EventSerializer
-from sync.batch import Batch, RowLimit
+from sync.batch import Batch
 from sync.change import ChangeRejectedError, RejectionCode
 from sync.entities.base import RowEntity
+from sync.row_transfer import get_requires_for_member
 
 
 class EventEntity(RowEntity[Event]):
     name = "event"
     model = Event
     serializer_class = EventSerializer
-    limits = (
-        RowLimit(Event, MAX_EVENTS_PER_HOUSEHOLD, "events per household"),
-        RowLimit(
-            Event,
-            MAX_REPEATING_EVENTS_PER_HOUSEHOLD,
-            "repeating events per household",
-            exemption=("repeat_frequency", Event.Frequency.NONE),
-        ),
-    )
 
     def get_editor_id(self, row: Event) -> UUID | None:
         return row.owner_id
 
     def complete_row(self, batch: Batch, row: Event, stored: Event | None) -> None:
+        if stored and row.created_by_id not in {None, *batch.member_ids}:
+            # The edit was made offline, before the event's creator left the household.
+            row.requires = get_requires_for_member(row, stored.created_by_id)
         row.created_by_id = stored.created_by_id if stored else batch.user.id
         row.time_zone = row.time_zone or batch.user.time_zone
         if row.owner_id is None:

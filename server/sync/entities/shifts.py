@@ -2,10 +2,9 @@ from uuid import UUID, uuid5
 
 from django.db.models import Q
 
-from schedules.limits import MAX_PATTERNS_PER_MEMBER, MAX_SHIFT_TYPES_PER_MEMBER
 from schedules.models import Pattern, ShiftAssignment, ShiftType
 from schedules.serializers import AssignmentSerializer, PatternSerializer, ShiftTypeSerializer
-from sync.batch import Batch, RowLimit
+from sync.batch import Batch
 from sync.change import Change, ChangeRejectedError, RejectionCode
 from sync.entities.base import RowEntity, copy_row
 
@@ -14,11 +13,6 @@ class ShiftTypeEntity(RowEntity[ShiftType]):
     name = "shiftType"
     model = ShiftType
     serializer_class = ShiftTypeSerializer
-    limits = (
-        RowLimit(
-            ShiftType, MAX_SHIFT_TYPES_PER_MEMBER, "shift types per member", is_per_member=True
-        ),
-    )
 
     def get_editor_id(self, row: ShiftType) -> UUID:
         return row.owner_id
@@ -50,9 +44,6 @@ class PatternEntity(RowEntity[Pattern]):
     name = "pattern"
     model = Pattern
     serializer_class = PatternSerializer
-    limits = (
-        RowLimit(Pattern, MAX_PATTERNS_PER_MEMBER, "patterns per member", is_per_member=True),
-    )
 
     def get_editor_id(self, row: Pattern) -> UUID:
         return row.owner_id
@@ -91,17 +82,17 @@ class AssignmentEntity(RowEntity[ShiftAssignment]):
         row.user_id = batch.user.id
         if row.shift_type_id is not None:
             _check_shift_type(batch, row.shift_type_id)
-        if row.pattern_id is not None and not _is_own(
-            batch, batch.get_row(Pattern, row.pattern_id)
-        ):
+        if row.pattern_id is not None and not _has_live_row(batch, Pattern, row.pattern_id):
             row.pattern_id = None
 
 
-def _is_own(batch: Batch, row: ShiftType | Pattern | None) -> bool:
+def _has_live_row(batch: Batch, model: type[ShiftType | Pattern], row_id: UUID) -> bool:
+    """Return whether the caller owns a live row of `model` with the id `row_id`."""
+    row = batch.get_row(model, row_id)
     return row is not None and not row.deleted and row.owner_id == batch.user.id
 
 
 def _check_shift_type(batch: Batch, shift_type_id: UUID) -> None:
-    if not _is_own(batch, batch.get_row(ShiftType, shift_type_id)):
+    if not _has_live_row(batch, ShiftType, shift_type_id):
         message = f"The caller has no shift type {shift_type_id}."
         raise ChangeRejectedError(RejectionCode.UNKNOWN_REFERENCE, message)

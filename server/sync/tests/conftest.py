@@ -1,14 +1,8 @@
 import pytest
-import time_machine
 
+from accounts.tokens import issue_token
 from sync.tests.device import Device
-from sync.tests.payloads import NOW, build_care_need
-
-
-@pytest.fixture(autouse=True)
-def clock():
-    with time_machine.travel(NOW, tick=False) as traveller:
-        yield traveller
+from sync.tests.payloads import build_care_need
 
 
 @pytest.fixture
@@ -29,6 +23,12 @@ def outsider_device(outsider, outsider_client):
 @pytest.fixture
 def newcomer_device(newcomer, newcomer_client):
     return Device(newcomer, newcomer_client)
+
+
+@pytest.fixture
+def token(owner):
+    """A bearer token of `owner`."""
+    return issue_token(user=owner)
 
 
 @pytest.fixture

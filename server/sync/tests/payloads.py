@@ -1,17 +1,21 @@
-"""Builds changes in their wire format. The tests' clock stands at NOW."""
+"""Builds changes in their wire format."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from uuid import uuid4, uuid5
 
 from core.formats import format_instant
+from core.tests.clock import NOW
 
-# A Monday. Europe/Madrid, the zone of the fixtures, is at UTC+1 until 28 March.
-NOW = datetime(2027, 3, 1, 9, tzinfo=UTC)
+# Two days after NOW.
 WEDNESDAY = "2027-03-03"
 
 
 def format_minutes_ago(minute_count):
     return format_instant(NOW - timedelta(minutes=minute_count))
+
+
+def omit_keys(payload, *keys):
+    return {key: value for key, value in payload.items() if key not in keys}
 
 
 def build_row(**fields):

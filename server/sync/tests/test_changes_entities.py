@@ -3,6 +3,7 @@
 from datetime import timedelta
 
 from core.formats import format_instant
+from core.tests.clock import NOW
 from sync.tests.entity_cases import (
     ALL_CASES,
     OWN_CASES,
@@ -11,7 +12,7 @@ from sync.tests.entity_cases import (
     parametrize_cases,
     save_row,
 )
-from sync.tests.payloads import NOW, build_delete, build_upsert
+from sync.tests.payloads import build_delete, build_upsert
 
 
 def pull_row(device, case, since=None):

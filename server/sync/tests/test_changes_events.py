@@ -1,6 +1,6 @@
 import pytest
 
-from sync.tests.payloads import build_delete, build_event
+from sync.tests.payloads import build_delete, build_event, omit_keys
 
 
 @pytest.fixture
@@ -54,8 +54,7 @@ def test_partner_cannot_change_owner_of_shared_event(shared_event, partner_devic
 
 
 def test_omitted_zone_is_callers_zone(owner_device, owner):
-    event = build_event(owner)
-    del event["timeZone"]
+    event = omit_keys(build_event(owner), "timeZone")
 
     owner_device.save("event", event)
 

@@ -10,13 +10,14 @@ from conflicts.detection.local_time import DateRange, to_datetime
 from conflicts.identity import build_fingerprint
 from conflicts.schedule_loader import load_schedule
 from core.formats import format_instant
+from core.tests.clock import NOW
 from sync.tests import payloads
 
 EDIT_COUNT = 40
 # Rows start on these dates, so that all of their conflicts lie within the next 60 days.
 FIRST_MIDNIGHT = datetime(2027, 3, 20, tzinfo=UTC)
 DAY_COUNT = 14
-CHECKED_DATES = DateRange(payloads.NOW.date(), payloads.NOW.date()).extend(0, 60)
+CHECKED_DATES = DateRange(NOW.date(), NOW.date()).extend(0, 60)
 
 
 def draw_period(random):

@@ -2,7 +2,7 @@
 
 import pytest
 
-from sync.tests.payloads import format_minutes_ago
+from sync.tests.payloads import format_minutes_ago, omit_keys
 
 for_each_entity = pytest.mark.parametrize(
     ("entity", "key"), [("profile", "user"), ("household", "household")]
@@ -32,6 +32,23 @@ def test_profile_upsert_stores_every_field(owner_device):
     owner_device.save("profile", profile)
 
     assert owner_device.pull()["user"] == profile
+
+
+def test_omitted_profile_fields_take_defaults(owner_device):
+    stored = owner_device.pull()["user"]
+    payload = omit_keys(stored, "holidayRegion", "language", "defaultReminderMinutes")
+    payload["notificationPrefs"] = omit_keys(stored["notificationPrefs"], "conflictEmails")
+
+    owner_device.save("profile", payload)
+
+    assert owner_device.pull()["user"] == stored
+
+
+def test_quiet_hours_need_both_times(owner_device):
+    profile = owner_device.pull()["user"]
+    profile["notificationPrefs"]["quietStart"] = "22:00"
+
+    assert "quietEnd" in owner_device.upsert("profile", profile)["message"]
 
 
 def test_profile_upsert_reaches_partner(owner_device, partner_device):

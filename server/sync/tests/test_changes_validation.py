@@ -10,6 +10,7 @@ from sync.tests.entity_cases import (
     PATTERN,
     SHIFT_TYPE,
 )
+from sync.tests.payloads import omit_keys
 
 DAILY = {"freq": "daily", "until": None}
 WEEKLY = {"freq": "weekly", "until": None}
@@ -144,6 +145,6 @@ def test_payload_is_normalized(case, fields, expected, owner_device):
 def test_omitted_optional_fields_take_defaults(case, optional_keys, owner_device):
     row = case.build_payload(owner_device.user)
 
-    owner_device.save(case.name, {key: row[key] for key in row.keys() - optional_keys})
+    owner_device.save(case.name, omit_keys(row, *optional_keys))
 
     assert owner_device.pull()[case.list_name][0].items() >= row.items()

@@ -10,8 +10,8 @@ from sync.tests.payloads import build_care_need, build_delete, build_event
 
 
 @pytest.fixture
-def history(owner_device, partner_device, owner, partner, client):
-    """A row that mentions the owner in every table that can."""
+def related_rows(owner_device, partner_device, owner, partner, client):
+    """A row that refers to the owner in every table that can."""
     for case in ALL_CASES + SHARED_CASES:
         save_row(owner_device, case)
     owner_device.push(build_delete("event", save_row(owner_device, SHARED_CASES[0])))
@@ -25,30 +25,30 @@ def history(owner_device, partner_device, owner, partner, client):
     EveningEmail.objects.create(user=owner, date=date(2027, 3, 1))
 
 
-def list_tables_that_mention(user):
-    traces = (str(user.id), user.id.hex, user.email)
+def list_tables_that_contain(user):
+    identifiers = (str(user.id), user.id.hex, user.email)
     return [
         model._meta.db_table
         for model in apps.get_models()
-        if any(trace in str(list(model._base_manager.values_list())) for trace in traces)
+        if any(value in str(list(model._base_manager.values_list())) for value in identifiers)
     ]
 
 
-def test_no_table_holds_deleted_users_id_or_address(history, owner, owner_client):
-    assert list_tables_that_mention(owner)
+def test_no_table_holds_deleted_users_id_or_address(related_rows, owner, owner_client):
+    assert list_tables_that_contain(owner)
 
     response = owner_client.delete("/me")
 
     assert response.status_code == 204
-    assert list_tables_that_mention(owner) == []
+    assert list_tables_that_contain(owner) == []
 
 
-def test_no_table_holds_user_who_left_before_deletion(history, owner, owner_device):
+def test_no_table_holds_user_who_left_before_deletion(related_rows, owner, owner_device):
     owner_device.leave()
 
     owner_device.client.delete("/me")
 
-    assert list_tables_that_mention(owner) == []
+    assert list_tables_that_contain(owner) == []
 
 
 def test_every_device_is_signed_out(owner, owner_client, create_client):
@@ -57,6 +57,15 @@ def test_every_device_is_signed_out(owner, owner_client, create_client):
     owner_client.delete("/me")
 
     assert other_client.get("/sync").status_code == 401
+
+
+def test_next_sign_in_creates_new_user(owner, owner_client, client, request_code):
+    owner_client.delete("/me")
+
+    body = {"email": owner.email, "code": request_code(owner.email)}
+    user = client.post("/auth/verify", body).json()["user"]
+
+    assert user["id"] != str(owner.id)
 
 
 def test_sole_members_household_is_deleted(owner_device):

@@ -12,13 +12,13 @@ from sync.tests.entity_cases import (
 from sync.tests.payloads import build_care_need, build_event
 
 
-def test_leaver_has_no_household(owner, partner_device):
+def test_former_member_has_no_household(owner, partner_device):
     partner_device.leave()
 
     assert partner_device.pull()["household"] is None
 
 
-def test_remaining_member_gets_snapshot_without_leaver(owner_device, partner_device):
+def test_remaining_member_gets_snapshot_without_former_member(owner_device, partner_device):
     cursor = owner_device.pull_cursor()
 
     partner_device.leave()
@@ -31,7 +31,7 @@ def test_leaving_without_household_succeeds(newcomer_client):
     assert newcomer_client.post("/households/leave").status_code == 204
 
 
-def test_leaver_cannot_rejoin_with_old_code(household, partner_device):
+def test_former_member_cannot_rejoin_with_old_code(household, partner_device):
     partner_device.leave()
 
     assert partner_device.join(household.invite_code).status_code == 404
@@ -55,7 +55,7 @@ def test_own_row_leaves_with_member(case, owner_device, partner_device):
 
 
 @parametrize_cases(OWN_CASES)
-def test_own_row_comes_to_created_household(case, partner_device):
+def test_own_row_moves_to_created_household(case, partner_device):
     row = save_row(partner_device, case)
     partner_device.leave()
 
@@ -65,7 +65,7 @@ def test_own_row_comes_to_created_household(case, partner_device):
 
 
 @parametrize_cases(OWN_CASES)
-def test_own_row_comes_to_joined_household(case, partner_device, outsider, outsider_device):
+def test_own_row_moves_to_joined_household(case, partner_device, outsider, outsider_device):
     row = save_row(partner_device, case)
     partner_device.leave()
 
@@ -105,19 +105,19 @@ def test_former_member_cannot_edit_row_they_created(case, partner_device):
 @pytest.mark.parametrize(
     ("creator", "requires", "expected_requires"),
     [
-        ("keeper", "me", "me"),
-        ("keeper", "partner", "none"),
-        ("leaver", "me", "none"),
-        ("leaver", "partner", "me"),
-        ("leaver", "both", "me"),
-        ("leaver", "either", "either"),
-        ("leaver", "none", "none"),
+        ("remaining member", "me", "me"),
+        ("remaining member", "partner", "none"),
+        ("former member", "me", "none"),
+        ("former member", "partner", "me"),
+        ("former member", "both", "me"),
+        ("former member", "either", "either"),
+        ("former member", "none", "none"),
     ],
 )
-def test_shared_event_refers_only_to_its_keeper(
+def test_shared_event_refers_only_to_remaining_member(
     creator, requires, expected_requires, owner_device, partner_device
 ):
-    device = owner_device if creator == "keeper" else partner_device
+    device = owner_device if creator == "remaining member" else partner_device
     device.save("event", build_event(device.user, ownerId="shared", requires=requires))
 
     partner_device.leave()
@@ -126,7 +126,20 @@ def test_shared_event_refers_only_to_its_keeper(
     assert (event["createdBy"], event["requires"]) == (owner_device.id, expected_requires)
 
 
-def test_leavers_event_refers_only_to_leaver(owner_device, partner_device, partner):
+@pytest.mark.parametrize(("requires", "expected_requires"), [("me", "none"), ("partner", "me")])
+def test_offline_edit_from_before_creator_left_requires_same_member(
+    requires, expected_requires, owner_device, partner_device, partner
+):
+    partner_device.save("event", build_event(partner, ownerId="shared", requires=requires))
+    [cached_event] = owner_device.pull()["events"]
+    partner_device.leave()
+
+    owner_device.save("event", cached_event | {"title": "Edited"})
+
+    assert owner_device.pull()["events"][0]["requires"] == expected_requires
+
+
+def test_former_members_event_refers_only_to_former_member(owner_device, partner_device, partner):
     owner_device.save("event", build_event(partner, requires="partner"))
 
     partner_device.leave()

@@ -24,11 +24,6 @@ async def socket():
 
 
 @pytest.fixture
-def token(owner):
-    return issue_token(user=owner)
-
-
-@pytest.fixture
 async def owner_socket(socket, token):
     await authenticate(socket, token)
     await socket.receive_json_from(TIMEOUT_SECONDS)
@@ -44,7 +39,7 @@ async def assert_closed(socket, code):
     assert await socket.receive_output(TIMEOUT_SECONDS) == {"type": "websocket.close", "code": code}
 
 
-async def test_authenticated_socket_is_told_to_pull(socket, token):
+async def test_authenticated_socket_gets_one_notification(socket, token):
     await authenticate(socket, token)
 
     assert await socket.receive_json_from(TIMEOUT_SECONDS) == CHANGED

@@ -38,18 +38,18 @@ def build_changes(user, row_count):
     return changes
 
 
-def upsert_rows(device, changes):
+def count_upsert_queries(device, changes):
     return count_queries(device.push, *changes)
 
 
-def delete_rows(device, changes):
+def count_delete_queries(device, changes):
     device.push(*changes)
     return count_queries(
         device.push, *(build_delete(change["entity"], change["payload"]) for change in changes)
     )
 
 
-def acknowledge_conflicts(device, changes):
+def count_acknowledgement_queries(device, changes):
     device.push(*changes)
     acknowledgements = [
         build_upsert("conflict", conflict | {"state": "acknowledged"})
@@ -58,23 +58,23 @@ def acknowledge_conflicts(device, changes):
     return count_queries(device.push, *acknowledgements)
 
 
-def pull_snapshot(device, changes):
+def count_snapshot_queries(device, changes):
     device.push(*changes)
     return count_queries(device.pull)
 
 
-def pull_since_cursor(device, changes):
+def count_incremental_pull_queries(device, changes):
     cursor = device.pull_cursor()
     device.push(*changes)
     return count_queries(device.pull, cursor)
 
 
-def detect_nightly(device, changes):
+def count_nightly_detection_queries(device, changes):
     device.push(*changes)
     return count_queries(detect_upcoming_conflicts, str(device.user.membership.household_id))
 
 
-def leave_household(device, changes):
+def count_leave_queries(device, changes):
     device.push(*changes)
     return count_queries(device.leave)
 
@@ -82,13 +82,13 @@ def leave_household(device, changes):
 @pytest.mark.parametrize(
     "count_operation_queries",
     [
-        upsert_rows,
-        delete_rows,
-        acknowledge_conflicts,
-        pull_snapshot,
-        pull_since_cursor,
-        detect_nightly,
-        leave_household,
+        count_upsert_queries,
+        count_delete_queries,
+        count_acknowledgement_queries,
+        count_snapshot_queries,
+        count_incremental_pull_queries,
+        count_nightly_detection_queries,
+        count_leave_queries,
     ],
 )
 def test_query_count_does_not_grow_with_rows(

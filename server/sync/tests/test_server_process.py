@@ -1,6 +1,5 @@
 """Concurrent writes and a crash, against uvicorn in a process of its own."""
 
-import os
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
 from pathlib import Path
@@ -9,9 +8,9 @@ from tempfile import TemporaryDirectory
 
 import httpx
 import pytest
-from django.db import connection
 
 from accounts.tokens import issue_token
+from core.tests.database import get_test_database_url
 from dev.processes import PROXY_HEADERS, run_api_server
 from sync.tests.payloads import build_event, build_upsert
 
@@ -20,11 +19,6 @@ pytestmark = pytest.mark.django_db(transaction=True)
 WRITER_COUNT = 32
 WRITES_PER_WRITER = 5
 TIMEOUT_SECONDS = 60
-
-
-@pytest.fixture
-def clock():
-    """The child process runs on the real clock, so these tests do too."""
 
 
 @pytest.fixture
@@ -47,12 +41,7 @@ def http(socket_path):
 
 @pytest.fixture
 def run_server(socket_path, http):
-    database_name = connection.settings_dict["NAME"]
-    if connection.vendor == "sqlite":
-        database_url = f"sqlite:///{database_name}"
-    else:
-        database_url = httpx.URL(os.environ["DATABASE_URL"]).copy_with(path=f"/{database_name}")
-    return lambda: run_api_server(["--uds", socket_path], str(database_url), http)
+    return lambda: run_api_server(["--uds", socket_path], get_test_database_url(), http)
 
 
 class Session:

@@ -16,9 +16,8 @@ from dev.demo_family import (
 )
 from dev.demo_members import ANA, DEMO_COUNTRY, DEMO_MEMBERS, DEMO_TIME_ZONE, LUIS, DemoMember
 from dev.demo_rotations import ANA_ROTATION, LUIS_ROTATION, Row, build_rotation_rows
-from households.services import create_household
 from sync.changes import apply_changes
-from sync.membership import join_household
+from sync.membership import create_household, join_household
 
 
 class Command(BaseCommand):

@@ -4,16 +4,14 @@ import pytest
 
 from households.tasks import purge_empty_households
 from schedules.models import CareNeed, ShiftAssignment
-from sync.tests.device import Device
 from sync.tests.payloads import build_care_need
 
 
 @pytest.fixture(autouse=True)
-def abandoned_household(owner, owner_client, clock):
-    device = Device(owner, owner_client)
-    device.save_shift()
-    device.save("careNeed", build_care_need())
-    device.leave()
+def expired_empty_household(owner_device, clock):
+    owner_device.save_shift()
+    owner_device.save("careNeed", build_care_need())
+    owner_device.leave()
     clock.shift(timedelta(days=31))
 
 

@@ -10,12 +10,10 @@ from celery import Celery
 from channels.testing import WebsocketCommunicator
 from django.utils import timezone
 
-from accounts.tokens import issue_token
 from config.asgi import application
 from conflicts.models import Conflict
 from conflicts.tasks import detect_upcoming_conflicts
 from core.tests.database import get_test_database_url
-from sync.tests.device import Device
 from sync.tests.payloads import build_care_need
 
 QUEUE = "twoshift-test"
@@ -58,19 +56,13 @@ def worker_client(settings, redis_url):
 
 
 @pytest.fixture
-def undetected_conflict(owner, owner_client):
+def undetected_conflict(owner_device):
     """A care need during the sole member's shift next week, without its stored conflict."""
-    device = Device(owner, owner_client)
-    device.save_shift(
+    owner_device.save_shift(
         (timezone.localdate() + timedelta(days=7)).isoformat(), start="00:00", end="00:00"
     )
-    device.save("careNeed", build_care_need(weekdays=[1, 2, 3, 4, 5, 6, 7]))
+    owner_device.save("careNeed", build_care_need(weekdays=[1, 2, 3, 4, 5, 6, 7]))
     Conflict.objects.all().delete()
-
-
-@pytest.fixture
-def token(owner):
-    return issue_token(user=owner)
 
 
 @pytest.mark.usefixtures("undetected_conflict")
