@@ -46,7 +46,10 @@ export function AddMenu({ date, onClose }: AddMenuProps): ReactElement {
   }, [onClose]);
 
   return (
-    <Animated.View style={[styles.menu, { boxShadow, animationName: RISE, animationDuration }]}>
+    <Animated.View
+      onAccessibilityEscape={onClose}
+      style={[styles.menu, { boxShadow, animationName: RISE, animationDuration }]}
+    >
       <RowGroup>
         {ACTIONS.map(({ key, icon, tint, pathname }) => (
           <ListRow
@@ -57,7 +60,7 @@ export function AddMenu({ date, onClose }: AddMenuProps): ReactElement {
             trailing={false}
             onPress={() => {
               onClose();
-              router.push({ pathname, params: date ? { date } : {} });
+              router.navigate({ pathname, params: date ? { date } : {} });
             }}
           />
         ))}

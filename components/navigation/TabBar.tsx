@@ -1,5 +1,6 @@
 import { useGlobalSearchParams } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ParseKeys } from 'i18next';
 import Baby from 'lucide-react-native/icons/baby';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
@@ -17,6 +18,7 @@ import { usePalette } from '@/contexts/ThemeContext';
 import { useMotionDuration } from '@/hooks/useMotionDuration';
 import { useUnreadAlerts } from '@/hooks/useUnreadAlerts';
 import { useUpcomingConflicts } from '@/hooks/useUpcomingConflicts';
+import { dateSchema } from '@/lib/forms/dateSchema';
 import { playSelectionHaptic } from '@/lib/haptics';
 
 import { AddMenu } from './AddMenu';
@@ -30,36 +32,44 @@ const TABS = [
   { name: 'settings', icon: Settings2 },
 ] as const;
 
+type TabName = (typeof TABS)[number]['name'];
+
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const bottom = useBottomOffset();
   const transitionDuration = useMotionDuration(200);
-  const { date } = useGlobalSearchParams<{ date?: string }>();
+  const date = dateSchema.safeParse(useGlobalSearchParams().date).data;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openConflictCount = useUpcomingConflicts().filter(
     (conflict) => !conflict.isAcknowledged,
   ).length;
-  const unreadCount = useUnreadAlerts().length;
-  const counts = {
-    index: unreadCount,
-    conflicts: openConflictCount,
-    shifts: 0,
-    care: 0,
-    settings: 0,
+  const badges: Partial<Record<TabName, { count: number; labelKey: ParseKeys }>> = {
+    index: { count: useUnreadAlerts().length, labelKey: 'notifications.unread.tab' },
+    conflicts: { count: openConflictCount, labelKey: 'common.tabs.withOpenCount' },
   };
 
-  function selectTab(name: string): void {
-    playSelectionHaptic();
+  function closeMenu(): void {
     setIsMenuOpen(false);
+  }
+
+  function selectTab(name: TabName): void {
+    playSelectionHaptic();
+    closeMenu();
     navigation.navigate(name, state.routes.find((route) => route.name === name)?.params);
   }
 
   return (
     <>
-      {isMenuOpen && <Scrim onPress={() => setIsMenuOpen(false)} />}
-      <View style={[styles.container, { bottom }]}>
-        {isMenuOpen && <AddMenu date={date} onClose={() => setIsMenuOpen(false)} />}
+      <View
+        style={[
+          styles.backdrop,
+          { height: bottom + TAB_BAR_HEIGHT / 2, backgroundColor: palette.background },
+        ]}
+      />
+      {isMenuOpen && <Scrim onPress={closeMenu} />}
+      <View accessibilityViewIsModal={isMenuOpen} style={[styles.container, { bottom }]}>
+        {isMenuOpen && <AddMenu date={date} onClose={closeMenu} />}
         <View
           style={[
             styles.bar,
@@ -73,16 +83,17 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
           <View role="tablist" style={styles.tabs}>
             {TABS.map(({ name, icon }) => {
               const title = t(`common.tabs.${name}`);
-              const count = counts[name];
-              const countKey =
-                name === 'index' ? 'notifications.unread.tab' : 'common.tabs.withOpenCount';
+              const badge = badges[name];
+              const count = badge?.count ?? 0;
               return (
                 <TabButton
                   key={name}
                   icon={icon}
                   title={title}
                   count={count}
-                  accessibilityLabel={count > 0 ? t(countKey, { title, count }) : title}
+                  accessibilityLabel={
+                    badge && count > 0 ? t(badge.labelKey, { title, count }) : title
+                  }
                   isSelected={state.routes[state.index]?.name === name}
                   onPress={() => selectTab(name)}
                 />
@@ -112,6 +123,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Hides the content that would scroll out again below the bar.
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   container: {
     position: 'absolute',
     alignSelf: 'center',
