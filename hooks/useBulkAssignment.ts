@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -23,8 +24,6 @@ interface BulkAssignment {
   /** Keeps its identity while `chip` does, so memoized cells can take it as a prop. */
   assignDate: (date: LocalDate) => Promise<void>;
   undoLastStep: () => Promise<void>;
-  /** Shows a toast whose Undo reverts every step, if there are any. */
-  offerFullUndo: () => void;
 }
 
 function buildEdits(view: HouseholdView, date: LocalDate, chip: ShiftChip): Edit[] {
@@ -33,10 +32,14 @@ function buildEdits(view: HouseholdView, date: LocalDate, chip: ShiftChip): Edit
   return assignShift(view, date, chip === 'off' ? null : chip.id);
 }
 
-/** Saves `chip` on one date at a time, and records how to undo each. A null `chip` clears. */
+/**
+ * Saves `chip` on one date at a time; a null `chip` clears. However the screen closes, a toast then
+ * offers to undo every step.
+ */
 export function useBulkAssignment(chip: ShiftChip): BulkAssignment {
   const { t } = useTranslation();
   const { adapters, commitEdits } = useServices();
+  const navigation = useNavigation();
   const saveEdits = useSaveEdits();
   // Newest first, which is the order in which the steps are undone.
   const [steps, setSteps] = useState<UndoStep[]>([]);
@@ -80,5 +83,7 @@ export function useBulkAssignment(chip: ShiftChip): BulkAssignment {
     });
   }
 
-  return { changedDateCount, assignDate, undoLastStep, offerFullUndo };
+  useEffect(() => navigation.addListener('beforeRemove', offerFullUndo));
+
+  return { changedDateCount, assignDate, undoLastStep };
 }

@@ -6,5 +6,5 @@ import type { Occurrence } from '@/lib/domain/rules/occurrences';
 export function useOpenOccurrence(): (occurrence: Occurrence) => void {
   const router = useRouter();
   return ({ event, date }) =>
-    router.push({ pathname: '/edit/event', params: { id: event.id, occurrence: date } });
+    router.navigate({ pathname: '/edit/event', params: { id: event.id, occurrence: date } });
 }

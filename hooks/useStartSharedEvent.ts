@@ -15,6 +15,6 @@ export function useStartSharedEvent(): (date: LocalDate, interval: Interval | nu
       endTime: toLocalTime(interval.end, timeZone),
     };
     const params = { date, shared: '1', ...(times ?? { allDay: '1' }) };
-    router.push({ pathname: '/edit/event', params });
+    router.navigate({ pathname: '/edit/event', params });
   };
 }

@@ -44,7 +44,7 @@ export function AssignScreen({ date }: { date?: LocalDate }): ReactElement {
     knownTypes: shiftTypes,
   });
   const chip = resolveSelection(selection, shiftTypes);
-  const { changedDateCount, assignDate, undoLastStep, offerFullUndo } = useBulkAssignment(chip);
+  const { changedDateCount, assignDate, undoLastStep } = useBulkAssignment(chip);
 
   function createShiftType(): void {
     setSelection({ chip, knownTypes: shiftTypes });
@@ -52,7 +52,6 @@ export function AssignScreen({ date }: { date?: LocalDate }): ReactElement {
   }
 
   function finishAssignment(): void {
-    offerFullUndo();
     router.dismissTo({ pathname: '/', params: date ? { date } : {} });
   }
 

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,6 +11,7 @@ import { IconButton, Row, Screen, SegmentedControl } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useCalendarPeriod } from '@/hooks/useCalendarPeriod';
 import { useNow } from '@/hooks/useNow';
+import { useOpenDay } from '@/hooks/useOpenDay';
 import { useWordingContext } from '@/hooks/useWordingContext';
 import type { LocalDate } from '@/lib/domain/rows';
 import { describePeriod } from '@/lib/formatting/describePeriod';
@@ -35,7 +36,7 @@ export function CalendarScreen({ date }: { date?: LocalDate }): ReactElement {
   const { preferences } = useServices().stores;
   const mode = useStore(preferences, (state) => state.calendarMode);
   const period = useCalendarPeriod(mode, date);
-  const openDay = useCallback((day: LocalDate) => router.push(`/day/${day}`), [router]);
+  const openDay = useOpenDay();
 
   return (
     <Screen
@@ -55,7 +56,7 @@ export function CalendarScreen({ date }: { date?: LocalDate }): ReactElement {
             <IconButton
               icon={Heart}
               label={t('together.title')}
-              onPress={() => router.push('/together')}
+              onPress={() => router.navigate('/together')}
             />
           </Row>
           <OfflineBanner />

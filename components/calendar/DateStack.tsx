@@ -37,10 +37,10 @@ export function DateStack({ date }: { date: LocalDate }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stack: { width: DATE_STACK_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 1 },
+  stack: { width: DATE_STACK_WIDTH, alignItems: 'center', justifyContent: 'center' },
   dayNumber: {
-    width: 28,
-    height: 28,
+    width: 30,
+    height: 30,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.round,

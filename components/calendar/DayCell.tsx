@@ -16,6 +16,7 @@ import { describeCalendarDay } from '@/lib/formatting/describeCalendarDay';
 import { ConflictMarker, EventMarker, HolidayMarker, MARKER_SIZE } from './markers';
 
 const DAY_NUMBER_SIZE = 19;
+const MAX_CHIP_HEIGHT = 28;
 
 interface DayCellProps extends MonthCell {
   isToday: boolean;
@@ -57,9 +58,13 @@ export const DayCell = memo(function DayCell(props: DayCellProps): ReactElement 
         <CoverageBadge coverage={coverage} size={14} />
       </View>
       {shifts.map(({ member, chip }, index) => (
-        <View key={index} style={styles.shift}>
+        <View key={index} style={[styles.shift, index > 0 && styles.lowerShift]}>
           {member && chip && (
-            <ShiftChip shiftType={chip === 'off' ? null : chip} memberColour={member.colour} />
+            <ShiftChip
+              shiftType={chip === 'off' ? null : chip}
+              memberColour={member.colour}
+              style={styles.chip}
+            />
           )}
         </View>
       ))}
@@ -79,12 +84,16 @@ export const DayCell = memo(function DayCell(props: DayCellProps): ReactElement 
 const styles = StyleSheet.create({
   cell: {
     flexGrow: 1,
-    justifyContent: 'space-evenly',
     paddingHorizontal: 2,
     borderWidth: 1,
     borderRadius: RADIUS.cell,
   },
-  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  heading: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   dayNumber: {
     minWidth: DAY_NUMBER_SIZE,
     height: DAY_NUMBER_SIZE,
@@ -93,8 +102,11 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
   },
   todayText: { fontSize: 12 },
-  shift: { height: SHIFT_CHIP_HEIGHT, marginTop: 0.5 },
+  shift: { flexGrow: 1, height: SHIFT_CHIP_HEIGHT, maxHeight: MAX_CHIP_HEIGHT },
+  lowerShift: { marginTop: 1.5 },
+  chip: { flexGrow: 1 },
   markers: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,14 +1,29 @@
 import Repeat from 'lucide-react-native/icons/repeat';
+import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
-import { Button, Notice } from '@/components/ui';
+import { Button, IconButton, Notice, Row } from '@/components/ui';
+import { SPACING } from '@/constants/spacing';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
+import { useServices } from '@/contexts/ServicesContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useSaveEdits } from '@/hooks/useSaveEdits';
 import { applyPattern, planExtension } from '@/lib/domain/commands/patterns';
+import { addDays, countDaysBetween } from '@/lib/domain/dates';
 import { type AppliedPattern, findEndingPattern } from '@/lib/domain/queries/patterns';
+import type { LocalDate } from '@/lib/domain/rows';
+
+const POSTPONEMENT_DAYS = 7;
+
+/** A postponed offer returns after a week, or on the pattern's last date if that is sooner. */
+function getReminderDate(today: LocalDate, lastDate: LocalDate): LocalDate {
+  const remainingDayCount = Math.max(countDaysBetween(today, lastDate), 1);
+  return addDays(today, Math.min(POSTPONEMENT_DAYS, remainingDayCount));
+}
 
 /** Offers to continue the viewer's pattern for a year when it is about to end. */
 export function ExtensionOffer(): ReactElement | null {
@@ -16,8 +31,11 @@ export function ExtensionOffer(): ReactElement | null {
   const { formatDate } = useFormatter();
   const saveEdits = useSaveEdits();
   const [isSaving, setIsSaving] = useState(false);
-  const endingPattern = findEndingPattern(useHouseholdView(), useToday());
-  if (!endingPattern) return null;
+  const today = useToday();
+  const { preferences } = useServices().stores;
+  const reminderDate = useStore(preferences, (state) => state.extensionReminderDate);
+  const endingPattern = findEndingPattern(useHouseholdView(), today);
+  if (!endingPattern || (reminderDate !== null && today < reminderDate)) return null;
 
   async function extendPattern(pattern: AppliedPattern): Promise<void> {
     setIsSaving(true);
@@ -36,12 +54,28 @@ export function ExtensionOffer(): ReactElement | null {
       tint="violet"
       text={t('calendar.extension.offer', { name, date: formatDate(appliedEndDate, 'dayMonth') })}
       action={
-        <Button
-          label={t('calendar.extension.action')}
-          isBusy={isSaving}
-          onPress={() => extendPattern(endingPattern)}
-        />
+        <Row style={styles.actions}>
+          <Button
+            label={t('calendar.extension.action')}
+            isBusy={isSaving}
+            onPress={() => extendPattern(endingPattern)}
+          />
+          <IconButton
+            icon={X}
+            variant="plain"
+            label={t('calendar.extension.postpone')}
+            onPress={() =>
+              preferences.setState({
+                extensionReminderDate: getReminderDate(today, appliedEndDate),
+              })
+            }
+          />
+        </Row>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: 0, marginRight: -SPACING.md },
+});

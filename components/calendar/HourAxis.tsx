@@ -12,7 +12,7 @@ const LABEL_WIDTH = 52;
 
 /** The hour labels above the week's tracks. */
 export function HourAxis(): ReactElement {
-  const { formatTime } = useFormatter();
+  const { formatCompactTime } = useFormatter();
   const { uses24HourClock } = useDeviceLocale();
   return (
     <View aria-hidden style={styles.labels}>
@@ -25,7 +25,7 @@ export function HourAxis(): ReactElement {
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.label}
         >
-          {uses24HourClock ? hour : formatTime(`${hour}:00`).replace(':00', '')}
+          {uses24HourClock ? hour : formatCompactTime(`${hour}:00`)}
         </Text>
       ))}
     </View>

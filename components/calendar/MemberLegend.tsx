@@ -12,7 +12,7 @@ export function MemberLegend(): ReactElement {
   return (
     <Row fills style={styles.legend}>
       {members.map((member) => (
-        <Row key={member.id} gap="xs" style={styles.shrinkable}>
+        <Row key={member.id} gap="xs" style={members.length > 1 ? styles.half : styles.shrinkable}>
           <MemberAvatar member={member} />
           <Text
             variant="secondary"
@@ -30,5 +30,7 @@ export function MemberLegend(): ReactElement {
 
 const styles = StyleSheet.create({
   legend: { justifyContent: 'flex-end' },
+  // A long name cannot take the other's room.
+  half: { maxWidth: '48%' },
   shrinkable: { flexShrink: 1 },
 });

@@ -20,7 +20,6 @@ import { DayCell } from './DayCell';
 import { PeriodPager } from './PeriodPager';
 
 const CELL_GAP = 3;
-const MAX_CELL_HEIGHT = 84;
 
 interface MonthViewProps {
   period: CalendarPeriod;
@@ -93,6 +92,6 @@ const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row', gap: CELL_GAP },
   weekday: { flex: 1, fontWeight: '600' },
   weeks: { flexGrow: 1, gap: CELL_GAP },
-  week: { flexDirection: 'row', flexGrow: 1, gap: CELL_GAP, maxHeight: MAX_CELL_HEIGHT },
+  week: { flexDirection: 'row', flexGrow: 1, gap: CELL_GAP },
   slot: { flex: 1 },
 });

@@ -1,17 +1,15 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Column, IconButton, Row, Text } from '@/components/ui';
 import { COMPACT_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
 import type { CalendarPeriod } from '@/hooks/useCalendarPeriod';
+import { useFittedFontSize } from '@/hooks/useFittedFontSize';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatPeriodTitle } from '@/lib/formatting/describePeriod';
-
-/** An upper bound on the mean width of a title's characters, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.51;
 
 interface PeriodHeaderProps {
   period: CalendarPeriod;
@@ -22,20 +20,13 @@ interface PeriodHeaderProps {
 export function PeriodHeader({ period, tagline }: PeriodHeaderProps): ReactElement {
   const { t } = useTranslation();
   const title = formatPeriodTitle(period, useFormatter());
-  const [titleWidth, setTitleWidth] = useState(Infinity);
+  const { fontSize, handleLayout } = useFittedFontSize(title, TEXT_STYLES.screenTitle.fontSize);
   const { mode, showPrevious, showNext, showToday } = period;
-  const fontSize = Math.min(
-    TEXT_STYLES.screenTitle.fontSize,
-    titleWidth / (title.length * CHARACTER_WIDTH_RATIO),
-  );
 
   return (
     <View style={styles.header}>
       <Row gap="xs">
-        <Column
-          fills
-          onLayout={({ nativeEvent }) => setTitleWidth(nativeEvent.layout.width || Infinity)}
-        >
+        <Column fills onLayout={handleLayout}>
           <Text
             role="heading"
             aria-live="polite"

@@ -10,6 +10,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { isOtherOpenConflict } from '@/lib/domain/queries/conflicts';
 import type { DayTimeline } from '@/lib/domain/queries/timeline';
 import { describeCalendarDay } from '@/lib/formatting/describeCalendarDay';
+import { isSupportedDate } from '@/lib/forms/dateSchema';
 
 import { DATE_STACK_WIDTH, DateStack } from './DateStack';
 import { ConflictMarker } from './markers';
@@ -43,23 +44,23 @@ export function WeekRow({
   const { t } = useTranslation();
   const palette = usePalette();
   const formatter = useFormatter();
-  const { date, coverage, columns, conflicts } = timeline;
+  const { date, coverage, columns, conflicts, allDayEvents, timedEvents } = timeline;
   const hasOtherConflict = conflicts.some(isOtherOpenConflict);
-  const occurrences = [...timeline.allDayEvents, ...timeline.timedEvents];
-  const eventCount = occurrences.length;
+  const eventCount = allDayEvents.length + timedEvents.length;
   const day = { date, isToday, coverage, holidayName, eventCount, hasOtherConflict };
   const borderColor = coverage === 'uncovered' ? palette.tints.danger.foreground : palette.outline;
 
   return (
     <Touchable
       label={describeCalendarDay({ ...day, shifts: columns }, t, formatter)}
+      disabled={!isSupportedDate(date)}
       onPress={onPress}
       style={[styles.row, { backgroundColor: palette.surface, borderColor }]}
     >
       <DateStack date={date} />
       <Column fills>
         <WeekTrack timeline={timeline} width={trackWidth} />
-        <WeekRowCaption date={date} holidayName={holidayName} occurrences={occurrences} />
+        <WeekRowCaption holidayName={holidayName} allDayEvents={allDayEvents} />
       </Column>
       <View style={styles.badges}>
         <CoverageBadge coverage={coverage} />

@@ -2,35 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row, Text } from '@/components/ui';
-import { useHouseholdView } from '@/contexts/HouseholdViewContext';
-import { useFormatter } from '@/hooks/useFormatter';
-import type { LocalDate } from '@/lib/domain/rows';
 import type { Occurrence } from '@/lib/domain/rules/occurrences';
-import { toLocalDate } from '@/lib/domain/zones';
 
 import { HolidayMarker } from './markers';
 
 interface WeekRowCaptionProps {
-  date: LocalDate;
   holidayName: string | undefined;
-  occurrences: Occurrence[];
+  allDayEvents: Occurrence[];
 }
 
-/** Names the date's holiday and events, whose bars are too short for a title. */
+/** Names what has no position on the axis: the date's holiday and its all-day events. */
 export function WeekRowCaption({
-  date,
   holidayName,
-  occurrences,
+  allDayEvents,
 }: WeekRowCaptionProps): ReactElement | null {
-  const { timeZone } = useHouseholdView().user;
-  const { formatInstant } = useFormatter();
-
-  function describeOccurrence({ event, start }: Occurrence): string {
-    const hasStartTime = !event.allDay && toLocalDate(start, timeZone) === date;
-    return hasStartTime ? `${formatInstant(start, timeZone)} ${event.title}` : event.title;
-  }
-
-  const labels = [holidayName, ...occurrences.map(describeOccurrence)].filter(Boolean);
+  const labels = [holidayName, ...allDayEvents.map(({ event }) => event.title)].filter(Boolean);
   if (labels.length === 0) return null;
 
   return (

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { GUTTER, SPACING } from '@/constants/spacing';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
+import { useOpenDay } from '@/hooks/useOpenDay';
 import { groupBy } from '@/lib/domain/collections';
 import { addDays } from '@/lib/domain/dates';
 import type { Conflict } from '@/lib/domain/queries/conflicts';
@@ -31,7 +31,7 @@ export function ConflictList({
   onAddCover,
 }: ConflictListProps): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
+  const openDay = useOpenDay();
   const today = useToday();
   const { formatDate } = useFormatter();
   const { timeZone } = useHouseholdView().user;
@@ -42,12 +42,9 @@ export function ConflictList({
     return Array.from(conflictsByDate, ([date, data]) => ({ key: date, data }));
   }, [conflicts]);
 
-  const openDay = useCallback(
-    ({ start }: Conflict) => {
-      const params = { date: toLocalDate(start, timeZone), time: toLocalTime(start, timeZone) };
-      router.push({ pathname: '/day/[date]', params });
-    },
-    [router, timeZone],
+  const showConflict = useCallback(
+    ({ start }: Conflict) => openDay(toLocalDate(start, timeZone), toLocalTime(start, timeZone)),
+    [openDay, timeZone],
   );
 
   function formatHeading(date: LocalDate): string {
@@ -66,7 +63,7 @@ export function ConflictList({
         </Text>
       )}
       renderItem={({ item }) => (
-        <ConflictCard conflict={item} onPress={openDay} onAddCover={onAddCover} />
+        <ConflictCard conflict={item} onPress={showConflict} onAddCover={onAddCover} />
       )}
       ItemSeparatorComponent={Separator}
       SectionSeparatorComponent={Separator}

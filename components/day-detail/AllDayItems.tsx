@@ -5,6 +5,7 @@ import { Notice } from '@/components/ui';
 import { useHolidays } from '@/hooks/useHolidays';
 import type { DayTimeline } from '@/lib/domain/queries/timeline';
 
+import { ClockChangeNotice } from './ClockChangeNotice';
 import { EventRows } from './EventRows';
 import { MissingShiftsCard } from './MissingShiftsCard';
 
@@ -19,6 +20,7 @@ export const AllDayItems = memo(function AllDayItems({
   return (
     <>
       {holidayName !== undefined && <Notice icon={Star} tint="amber" text={holidayName} />}
+      <ClockChangeNotice date={date} />
       {allDayEvents.length > 0 && <EventRows occurrences={allDayEvents} />}
       {coverage === 'provisional' && <MissingShiftsCard date={date} />}
     </>

@@ -14,11 +14,14 @@ import type { Conflict } from '@/lib/domain/queries/conflicts';
 import type { AvailabilityDescription } from '@/lib/formatting/describeAvailability';
 import { describeInterval } from '@/lib/formatting/describeTime';
 
+import { AvailabilityAnswer } from './AvailabilityAnswer';
 import type { TimeSelection } from './useTimeSelection';
 
 // No text wraps: a card that changed height would move the timeline under a dragging finger.
 const SINGLE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
 const AVATAR_SIZE = 20;
+/** A short status keeps its width beside a long one. */
+const MAX_UNTRUNCATED_STATUS_LENGTH = 7;
 
 interface AvailabilityCardProps {
   availability: AvailabilityDescription;
@@ -48,7 +51,6 @@ export function AvailabilityCard({
   const question = isNow
     ? t('day.free.now')
     : t('day.free.at', { time: formatter.formatTime(time) });
-  const tone = selectedGap ? 'danger' : 'primary';
 
   return (
     <Card isAlert={gap !== undefined} style={styles.card}>
@@ -65,20 +67,11 @@ export function AvailabilityCard({
             </Text>
             <Icon icon={ChevronDown} size={14} />
           </Row>
-          <Row gap="xs">
-            <Text {...SINGLE_LINE} variant="cardTitle" tone={tone} style={styles.subject}>
-              {subject}
-            </Text>
-            <Text
-              {...SINGLE_LINE}
-              variant="cardTitle"
-              tone={tone}
-              adjustsFontSizeToFit
-              style={styles.shrink}
-            >
-              {until}
-            </Text>
-          </Row>
+          <AvailabilityAnswer
+            subject={subject}
+            until={until}
+            tone={selectedGap ? 'danger' : 'primary'}
+          />
         </Touchable>
         {gap && (
           <Button
@@ -122,8 +115,9 @@ interface PersonStatusProps extends PropsWithChildren {
 }
 
 function PersonStatus({ label, text, children }: PersonStatusProps): ReactElement {
+  const isLong = text.length > MAX_UNTRUNCATED_STATUS_LENGTH;
   return (
-    <Row accessible role="img" aria-label={label} style={styles.person}>
+    <Row accessible role="img" aria-label={label} style={[styles.person, isLong && styles.shrink]}>
       {children}
       <Text {...SINGLE_LINE} variant="secondary" style={styles.shrink}>
         {text}
@@ -135,7 +129,6 @@ function PersonStatus({ label, text, children }: PersonStatusProps): ReactElemen
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: 10, paddingRight: SPACING.md },
   answer: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
-  subject: { flexShrink: 0, maxWidth: '50%' },
-  person: { flexShrink: 1, gap: 6, minWidth: 56 },
+  person: { gap: 6 },
   shrink: { flexShrink: 1 },
 });

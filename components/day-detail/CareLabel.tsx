@@ -40,11 +40,12 @@ export function CareLabel({ block, hasGap }: CareLabelProps): ReactElement {
   const isCaregiver = period.kind === 'caregiverWindow';
   const careNeedTint = hasGap ? 'danger' : 'neutral';
   const { foreground, fill } = tints[isCaregiver ? tint : careNeedTint];
+  const status = hasGap ? [context.t('calendar.day.uncovered')] : [];
 
   return (
     <Touchable
-      label={`${name}, ${describeInterval(period, context)}`}
-      onPress={() => router.push({ pathname, params: { id: period.row.id } })}
+      label={[name, describeInterval(period, context), ...status].join(', ')}
+      onPress={() => router.navigate({ pathname, params: { id: period.row.id } })}
       hitSlop={{ left: SPACING.sm, right: SPACING.sm }}
       style={[
         styles.label,

@@ -53,7 +53,7 @@ export function DayScreen({ date, initialTime }: DayScreenProps): ReactElement {
 
   function addEvent(): void {
     const params = selection.isNow ? { date } : { date, time: selection.time };
-    router.push({ pathname: '/edit/event', params });
+    router.navigate({ pathname: '/edit/event', params });
   }
 
   return (

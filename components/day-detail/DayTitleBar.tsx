@@ -12,8 +12,8 @@ import { useToday } from '@/hooks/useNow';
 import { addDays } from '@/lib/domain/dates';
 import type { LocalDate } from '@/lib/domain/rows';
 import { capitalise } from '@/lib/formatting/createFormatter';
-import { describeRelativeDate } from '@/lib/formatting/describeTime';
-import { dateSchema } from '@/lib/forms/dateSchema';
+import { appendYear, describeRelativeDate } from '@/lib/formatting/describeTime';
+import { isSupportedDate } from '@/lib/forms/dateSchema';
 
 /** The narrowest window in which the longest month's name fits beside the three buttons. */
 const MIN_WIDTH_FOR_FULL_MONTH = 390;
@@ -25,13 +25,11 @@ export const DayTitleBar = memo(function DayTitleBar({ date }: { date: LocalDate
   const { formatDate } = useFormatter();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_MONTH;
-  const relativeDate = describeRelativeDate(date, today, t);
-  const year = date.slice(0, 4);
 
   function getStepProps(dayCount: number) {
     const nextDate = addDays(date, dayCount);
     return {
-      isDisabled: !dateSchema.safeParse(nextDate).success,
+      isDisabled: !isSupportedDate(nextDate),
       onPress: () => router.setParams({ date: nextDate }),
     };
   }
@@ -39,7 +37,7 @@ export const DayTitleBar = memo(function DayTitleBar({ date }: { date: LocalDate
   return (
     <TitleBar
       title={capitalise(formatDate(date, isNarrow ? 'weekdayDayShortMonth' : 'weekdayDayMonth'))}
-      tagline={today.startsWith(year) ? relativeDate : `${relativeDate} · ${year}`}
+      tagline={appendYear(describeRelativeDate(date, today, t), date, today)}
       leading={<BackButton />}
       actions={
         <>

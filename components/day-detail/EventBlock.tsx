@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useEventAppearance } from '@/components/schedule/useEventAppearance';
 import { Touchable } from '@/components/ui';
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
-import { usePalette } from '@/contexts/ThemeContext';
 import { useOpenOccurrence } from '@/hooks/useOpenOccurrence';
 import { useWordingContext } from '@/hooks/useWordingContext';
 import type { Conflict } from '@/lib/domain/queries/conflicts';
@@ -27,20 +27,13 @@ interface EventBlockProps {
   conflicts: readonly Conflict[];
 }
 
-/** An event in conflict is outlined in red, with dashes once that is acknowledged. */
 export function EventBlock({ block, member, conflicts }: EventBlockProps): ReactElement {
   const context = useWordingContext();
-  const palette = usePalette();
   const openOccurrence = useOpenOccurrence();
-  const { event, date, start } = block.item;
-  const ownConflicts = conflicts.filter(
-    ({ refIds, source }) => refIds.includes(event.id) && source.date === date,
-  );
-  const hasConflict = ownConflicts.length > 0;
-  const isAcknowledged = hasConflict && ownConflicts.every((conflict) => conflict.isAcknowledged);
+  const { colour, boxStyle } = useEventAppearance(block.item, member, conflicts);
+  const { event, start } = block.item;
   const times = describeInterval(block.item, context);
   const startTime = context.formatter.formatInstant(start, context.view.user.timeZone);
-  const { foreground, fill } = palette.tints[hasConflict ? 'danger' : member.colour];
   const bounds = getVerticalBounds(block, MIN_EVENT_HEIGHT);
   const verticalSlop = Math.max(0, (MIN_TOUCH_SIZE - bounds.height) / 2);
 
@@ -49,20 +42,12 @@ export function EventBlock({ block, member, conflicts }: EventBlockProps): React
       label={[member.displayName, event.title, times].join(', ')}
       onPress={() => openOccurrence(block.item)}
       hitSlop={{ top: verticalSlop, bottom: verticalSlop }}
-      style={[
-        styles.block,
-        bounds,
-        getLaneBounds(block),
-        getCornerRadii(block),
-        { backgroundColor: hasConflict ? fill : palette.surface, borderColor: foreground },
-        hasConflict && styles.conflict,
-        isAcknowledged && styles.acknowledged,
-      ]}
+      style={[styles.block, bounds, getLaneBounds(block), getCornerRadii(block), boxStyle]}
     >
       <BlockLabel
         title={event.title}
         details={[block.laneCount > 1 ? startTime : times]}
-        colour={foreground}
+        colour={colour}
         availableHeight={bounds.height}
       />
     </Touchable>
@@ -70,7 +55,5 @@ export function EventBlock({ block, member, conflicts }: EventBlockProps): React
 }
 
 const styles = StyleSheet.create({
-  block: { position: 'absolute', borderWidth: 1 },
-  conflict: { borderWidth: 2 },
-  acknowledged: { borderStyle: 'dashed' },
+  block: { position: 'absolute' },
 });

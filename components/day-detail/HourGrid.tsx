@@ -29,7 +29,7 @@ interface HourGridProps {
 }
 
 export function HourGrid({ axisWidth, markerTime }: HourGridProps): ReactElement {
-  const { formatTime } = useFormatter();
+  const { formatCompactTime } = useFormatter();
   const backgroundColor = usePalette().outline;
   const markerOffset = toOffset(toMinuteOfDay(markerTime));
 
@@ -41,7 +41,7 @@ export function HourGrid({ axisWidth, markerTime }: HourGridProps): ReactElement
         return (
           <View key={time} style={[styles.row, { top: offset - ROW_HEIGHT / 2 }]}>
             <Text variant="caption" isCentred allowFontScaling={false} style={{ width: axisWidth }}>
-              {!isCovered && formatTime(time)}
+              {!isCovered && formatCompactTime(time)}
             </Text>
             <View style={[styles.line, { backgroundColor }]} />
           </View>

@@ -21,7 +21,7 @@ export function MissingShiftsCard({ date }: { date: LocalDate }): ReactElement {
   const soleSubject = includesViewer ? 'viewer' : 'partner';
 
   function openPatternBuilder(params: { preset?: string } = {}): void {
-    router.push({ pathname: '/edit/pattern', params });
+    router.navigate({ pathname: '/edit/pattern', params });
   }
 
   return (

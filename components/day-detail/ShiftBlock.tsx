@@ -44,10 +44,9 @@ export function ShiftBlock({
   const { foreground, fill } = usePalette().tints[segment.shiftType.colour];
   const isWork = segment.kind === 'work';
 
-  const times = formatter.formatTimeRange(
-    fromMinuteOfDay(block.startMinute),
-    toLocalTime(segment.end, view.user.timeZone),
-  );
+  const times = [fromMinuteOfDay(block.startMinute), toLocalTime(segment.end, view.user.timeZone)]
+    .map(formatter.formatCompactTime)
+    .join('–');
   const details = [times];
   if (isWork && block.startsEarlier) {
     details.push(t('day.timeline.since', { time: describeInstant(segment.start, context) }));

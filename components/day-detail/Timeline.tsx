@@ -18,7 +18,7 @@ import { NowLine, TimeMarker } from './TimeMarker';
 import type { TimeSelection } from './useTimeSelection';
 
 const AXIS_WIDTH_24_HOUR = 50;
-const AXIS_WIDTH_12_HOUR = 74;
+const AXIS_WIDTH_12_HOUR = 66;
 const LONG_PRESS_MS = 250;
 
 interface TimelineProps extends Pick<ViewProps, 'onLayout'> {

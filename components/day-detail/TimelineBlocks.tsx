@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { usePalette } from '@/contexts/ThemeContext';
+import { overlaps } from '@/lib/domain/intervals';
+import type { Conflict } from '@/lib/domain/queries/conflicts';
 import { assignLanes } from '@/lib/domain/queries/lanes';
 import {
   type Block,
@@ -28,6 +30,11 @@ function listCareBlocks({ careBlocks, caregiverBlocks }: DayTimeline): CareBlock
       end: Math.max(endMinute, startMinute + MIN_EVENT_BLOCK_MINUTES),
     }),
   );
+}
+
+/** An overnight need has two periods on one day, and a gap belongs to only one of them. */
+function isGapOf(conflict: Conflict, period: CarePeriod | CaregiverPeriod): boolean {
+  return conflict.refIds.includes(period.row.id) && overlaps(conflict, period);
 }
 
 /** Returns the width that the names of care needs and caregivers take beside the columns. */
@@ -107,7 +114,7 @@ export const TimelineBlocks = memo(function TimelineBlocks({
           <CareLabel
             key={index}
             block={block}
-            hasGap={outlineBlocks.some(({ item }) => item.refIds.includes(block.item.row.id))}
+            hasGap={conflicts.some((conflict) => isGapOf(conflict, block.item))}
           />
         ))}
       </View>

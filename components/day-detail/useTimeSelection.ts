@@ -21,9 +21,13 @@ export interface TimeSelection {
   clearTime: () => void;
 }
 
-/** Another day has no "now", so it starts at its first conflict or care window, or at noon. */
+/**
+ * Another day has no "now", so it starts at its first conflict, at the first care window that
+ * begins on it, or at noon.
+ */
 function getDefaultTime({ conflictBlocks, careBlocks }: DayTimeline): LocalTime {
-  return fromMinuteOfDay((conflictBlocks[0] ?? careBlocks[0])?.startMinute ?? NOON_MINUTE);
+  const block = conflictBlocks[0] ?? careBlocks.find(({ startsEarlier }) => !startsEarlier);
+  return fromMinuteOfDay(block?.startMinute ?? NOON_MINUTE);
 }
 
 /** A picked time stays when the date changes, so that one question can be asked of several days. */

@@ -16,17 +16,18 @@ type ShiftAppearance = Pick<ShiftType, 'code' | 'colour'> | null;
 interface ShiftChipProps {
   shiftType: ShiftAppearance;
   memberColour: Colour;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** One member's shift in a day cell: the type's colours, with an edge in the member's colour. */
-export function ShiftChip({ shiftType, memberColour }: ShiftChipProps): ReactElement {
+export function ShiftChip({ shiftType, memberColour, style }: ShiftChipProps): ReactElement {
   const { t } = useTranslation();
   const { tints } = usePalette();
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
 
   if (!shiftType) {
     return (
-      <View style={styles.chip}>
+      <View style={[styles.chip, style]}>
         <Text variant="caption" {...textProps}>
           {t('common.off')}
         </Text>
@@ -41,6 +42,7 @@ export function ShiftChip({ shiftType, memberColour }: ShiftChipProps): ReactEle
         styles.chip,
         styles.edge,
         { backgroundColor: fill, borderLeftColor: tints[memberColour].foreground },
+        style,
       ]}
     >
       <Text variant="chip" colour={foreground} {...textProps}>

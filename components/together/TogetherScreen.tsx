@@ -4,6 +4,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { BackButton } from '@/components/navigation/BackButton';
 import { Button, IllustratedMessage, Notice, Screen, TitleBar } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
@@ -24,11 +25,14 @@ export function TogetherScreen(): ReactElement {
   );
   const partner = getPartner(view);
   const header = (
-    <TitleBar
-      title={t('together.title')}
-      tagline={t('together.tagline')}
-      leading={<BackButton />}
-    />
+    <>
+      <TitleBar
+        title={t('together.title')}
+        tagline={t('together.tagline')}
+        leading={<BackButton />}
+      />
+      <OfflineBanner />
+    </>
   );
 
   if (!partner) {

@@ -57,6 +57,17 @@ test('dragging the marker picks the nearest quarter of an hour', async ({ openPh
   await expect(page.getByText('Who is free at 16:45?')).toBeVisible();
 });
 
+test('a long press on the timeline starts a drag', async ({ openPhone }) => {
+  const page = await openPhone(await createSoleMember(), `/day/${WEDNESDAY}`);
+  await page.mouse.move(...(await locateTime(page, '06:00')));
+  await page.mouse.down();
+  await page.getByText('Who is free at 06:00?').waitFor();
+
+  await page.mouse.move(...(await locateTime(page, '09:30')), { steps: 10 });
+
+  await expect(page.getByText('Who is free at 09:30?')).toBeVisible();
+});
+
 test('a change to one day’s times reaches the partner', async ({ openPhone }) => {
   const { ana, luis } = await createCouple();
   await saveLateShift(ana, WEDNESDAY);

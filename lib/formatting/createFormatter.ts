@@ -18,6 +18,8 @@ export interface Formatter {
   /** `weekday` is an ISO weekday: 1 is Monday. */
   formatWeekday(weekday: number, style?: DateStyle): string;
   formatTime(time: LocalTime): string;
+  /** For axes and blocks. On a 12-hour clock, a whole hour reads "6 PM". */
+  formatCompactTime(time: LocalTime): string;
   formatTimeRange(start: LocalTime, end: LocalTime): string;
   formatInstant(instant: Instant, timeZone: string): string;
   formatInterval(interval: { start: Instant; end: Instant }, timeZone: string): string;
@@ -52,6 +54,10 @@ export function createFormatter({ t, language, uses24HourClock }: FormatterOptio
     return t(hour < 12 ? 'common.time.am' : 'common.time.pm', { time: clockTime });
   }
 
+  function formatCompactTime(time: LocalTime): string {
+    return uses24HourClock ? time : formatTime(time).replace(':00', '');
+  }
+
   function formatTimeRange(start: LocalTime, end: LocalTime): string {
     return `${formatTime(start)}–${formatTime(end)}`;
   }
@@ -67,6 +73,7 @@ export function createFormatter({ t, language, uses24HourClock }: FormatterOptio
   return {
     formatDate,
     formatTime,
+    formatCompactTime,
     formatTimeRange,
     formatDuration,
     formatWeekday: (weekday, style = 'weekday') =>

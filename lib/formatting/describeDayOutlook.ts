@@ -76,7 +76,9 @@ export function describeDayOutlook(
       case 'covered':
         return [...covers.map(describeCover), viewerDetail];
       case 'provisional':
-        return [...describePartner(), viewerDetail];
+        return listMembersWithMissingShifts(view, date).length > 1
+          ? [t('calendar.outlook.bothMissing')]
+          : [...describePartner(), viewerDetail];
       case 'uncovered': {
         const gapTimes = formatTimes(mergeIntervals(gaps.flatMap(({ intervals }) => intervals)));
         return [t('calendar.outlook.gap', { times: gapTimes }), viewerDetail];

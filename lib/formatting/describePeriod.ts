@@ -6,6 +6,7 @@ import { type Instant, toLocalDate } from '@/lib/domain/zones';
 import type { PreferencesState } from '@/lib/stores/createStores';
 
 import { capitalise, type Formatter } from './createFormatter';
+import { appendYear } from './describeTime';
 import type { WordingContext } from './wordingContext';
 
 interface Period {
@@ -23,8 +24,8 @@ export function formatPeriodTitle({ mode, range }: Period, { formatDate }: Forma
   return `${formatDate(from, 'dayShortMonth')} – ${formatDate(to, 'dayShortMonth')}`;
 }
 
-/** Returns the line under the calendar's title: the most pressing fact about the rest of `period`. */
-export function describePeriod(
+/** Returns the most pressing fact about what remains of the period. */
+function describeRemainder(
   { mode, range }: Period,
   now: Instant,
   { view, t, formatter }: WordingContext,
@@ -46,4 +47,11 @@ export function describePeriod(
 
   const hasMissingShifts = listMembersWithMissingShifts(view, remainder.from).length > 0;
   return t(hasMissingShifts ? 'calendar.tagline.missingShifts' : 'calendar.tagline.clear');
+}
+
+/** Returns the line under the calendar's title. It holds the year, which a week's title lacks. */
+export function describePeriod(period: Period, now: Instant, context: WordingContext): string {
+  const text = describeRemainder(period, now, context);
+  if (period.mode === 'month') return text;
+  return appendYear(text, period.range.to, toLocalDate(now, context.view.user.timeZone));
 }

@@ -42,3 +42,9 @@ export function describeRelativeDate(date: LocalDate, today: LocalDate, t: TFunc
   if (dayCount === 0) return t('day.today');
   return t(dayCount > 0 ? 'day.future' : 'day.past', { count: Math.abs(dayCount) });
 }
+
+/** Adds the year of `date` to `text`, unless it is the year of `today`. */
+export function appendYear(text: string, date: LocalDate, today: LocalDate): string {
+  const year = date.slice(0, 4);
+  return today.startsWith(year) ? text : `${text} · ${year}`;
+}

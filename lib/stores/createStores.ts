@@ -46,6 +46,8 @@ export interface PreferencesState {
   /** The contexts in which the app has already offered to turn notifications on. */
   answeredPrompts: PermissionPrompt[];
   isSetupDismissed: boolean;
+  /** The offer to extend a pattern is hidden before this date. */
+  extensionReminderDate: LocalDate | null;
 }
 
 /** One thing that the user is told. Several can share a notification. */
@@ -106,6 +108,7 @@ export function createStores(): Stores {
       calendarMode: 'month',
       answeredPrompts: [],
       isSetupDismissed: false,
+      extensionReminderDate: null,
     })),
     notifications: createStore<NotificationState>(() => ({
       permission: 'undetermined',

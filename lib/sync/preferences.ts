@@ -14,6 +14,7 @@ const preferencesSchema: Validator<Partial<PreferencesState>> = z
     calendarMode: z.enum(['month', 'week']),
     answeredPrompts: z.array(z.enum(['reminders', 'conflicts'])),
     isSetupDismissed: z.boolean(),
+    extensionReminderDate: z.iso.date().nullable(),
   })
   .partial();
 

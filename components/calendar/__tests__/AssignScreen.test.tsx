@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import {
   ANA,
@@ -123,6 +124,15 @@ test('the toast after Done restores the exact assignment of a date changed twice
   await waitForSync(phone.adapters.toasts.at(-1).action.onPress);
 
   expect(listServerAssignments(phone)).toMatchObject([assignment]);
+});
+
+test('leaving with the back button offers Undo too', async () => {
+  const { adapters } = await renderAssignScreen();
+  await pressDay();
+
+  await waitForSync(router.back);
+
+  expect(adapters.toasts).toMatchObject([{ text: '1 day changed', action: { label: 'Undo' } }]);
 });
 
 test('a tap that cannot be stored leaves nothing to undo', async () => {

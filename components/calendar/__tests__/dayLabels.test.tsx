@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import {
   ANA_LATE,
   ANA_MORNING,
@@ -61,14 +59,6 @@ describe.each(['Month', 'Week'])('a date of the %s view', (mode) => {
 
     expect(getDay('1 January 2027')).toHaveAccessibleName(/Holiday: New Year/);
   });
-});
-
-test('a week row names its events', async () => {
-  await renderApp('/', { rows: { events: [buildEvent()] } });
-
-  await pressControl('Week', 'radio');
-
-  expect(screen.getByText('10:00 Dentist')).toBeOnTheScreen();
 });
 
 test('holidays that failed to load appear when the connection returns', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -147,6 +147,19 @@ describe('in Toronto at 23:30', () => {
 
     expect(routerScreen).toHavePathname('/day/2027-03-02');
   });
+});
+
+test('a double tap opens its day once', async () => {
+  await renderApp('/');
+  const day = getDay('3 March 2027');
+  await waitForSync(() => {
+    fireEvent.press(day);
+    fireEvent.press(day);
+  });
+
+  await pressControl('Back');
+
+  expect(routerScreen).toHavePathname('/');
 });
 
 test('today moves at midnight while the app is open', async () => {

@@ -3,6 +3,7 @@ import { screen as routerScreen } from 'expo-router/testing-library';
 
 import { ANA, ANA_MORNING, buildAssignment, buildCareNeed, buildPattern } from '@/dev/factories';
 import { pressControl, renderApp, waitForSync } from '@/dev/screen-tests/renderApp';
+import { DAY_MS } from '@/lib/domain/dates';
 
 import { buildDeviceAdapters, getDay } from './helpers';
 
@@ -69,6 +70,23 @@ describe('the extension offer', () => {
     expect(getDay('10 March 2027')).toHaveAccessibleName(/Ana: off/);
     expect(getDay('11 March 2027')).toHaveAccessibleName(/Ana: Morning/);
   });
+
+  test.each([
+    ['2027-03-31', 6, 0],
+    ['2027-03-31', 7, 1],
+    ['2027-03-04', 3, 1],
+    ['2027-03-01', 0, 0],
+  ])(
+    'for an end on %s, %i days after being postponed, is shown %i times',
+    async (lastDate, dayCount, expectedCount) => {
+      const { clock } = await renderApp('/', { rows: buildRows(lastDate) });
+      await pressControl('Remind me later');
+
+      await waitForSync(() => clock.advance(dayCount * DAY_MS));
+
+      expect(screen.queryAllByRole('button', { name: 'Extend' })).toHaveLength(expectedCount);
+    },
+  );
 
   test('can be undone', async () => {
     const { adapters, getView } = await renderApp('/', { rows: buildRows('2027-03-09') });

@@ -167,6 +167,31 @@ test('an all-day event of several days gives its dates', async () => {
   expect(screen.getByRole('button', { name: 'Trip, Tue 2 Mar – Thu 4 Mar' })).toBeOnTheScreen();
 });
 
+describe('an overnight care need', () => {
+  const careNeeds = [buildCareNeed({ label: 'Overnight', start: '20:00', end: '08:00' })];
+
+  test('is answered for the evening, not for the midnight before', async () => {
+    await renderApp(`/day/${DATE}`, { rows: { careNeeds } });
+
+    expect(screen.getByText('Who is free at 20:00?')).toBeOnTheScreen();
+  });
+
+  test('is marked as not covered only on the night of its gap', async () => {
+    await renderApp(`/day/${DATE}`, { rows: { ...GAP_ROWS, careNeeds } });
+
+    expect(screen.getAllByRole('button', { name: /^Overnight.*not covered$/ })).toHaveLength(1);
+  });
+});
+
+test.each([
+  ['2027-03-28', 'The clocks go forward 1 h'],
+  ['2027-10-31', 'The clocks go back 1 h'],
+])('%s says "%s"', async (date, expectedText) => {
+  await renderApp(`/day/${date}`);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('a holiday is named', async () => {
   await renderApp('/day/2027-01-01');
 

@@ -22,6 +22,14 @@ test.each([
   expect(buildFormatter({ uses24HourClock: false }).formatTime(time)).toBe(expected);
 });
 
+test.each([
+  ['18:00', false, '6\u00a0PM'],
+  ['18:30', false, '6:30\u00a0PM'],
+  ['18:00', true, '18:00'],
+])('compact %s with uses24HourClock %s reads "%s"', (time, uses24HourClock, expected) => {
+  expect(buildFormatter({ uses24HourClock }).formatCompactTime(time)).toBe(expected);
+});
+
 test('weekday 7 is Sunday', () => {
   expect(buildFormatter().formatWeekday(7)).toBe('Sun');
 });

@@ -63,6 +63,13 @@ describe('a date with a care need', () => {
     ]);
   });
 
+  test('says once that both members lack shifts', () => {
+    expect(describeToday([], { careNeeds })).toEqual([
+      'Today is covered so far',
+      'Neither of you has shifts in yet',
+    ]);
+  });
+
   test('says whose shifts are missing', () => {
     expect(describeToday([ANA_LATE], { careNeeds })).toEqual([
       'Today is covered so far',

@@ -66,6 +66,12 @@ describe('the tagline', () => {
     expect(describeOn('2027-03-01', MARCH, buildView())).toBe('shifts still to add');
   });
 
+  test('gives the year of a week in another year', () => {
+    expect(describeOn('2027-03-01', buildWeek('2026-03-10'), buildView())).toBe(
+      'looking back · 2026',
+    );
+  });
+
   test('marks a period that is over', () => {
     expect(describeOn('2027-04-01', MARCH, viewWithConflict)).toBe('looking back');
   });

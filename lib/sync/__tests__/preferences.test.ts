@@ -20,6 +20,7 @@ describe('preferences', () => {
       language: 'es',
       calendarMode: 'week',
       isSetupDismissed: true,
+      extensionReminderDate: '2027-03-08',
     };
     await setPreferences(phone, preferences);
 
