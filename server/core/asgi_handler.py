@@ -1,3 +1,4 @@
+import os
 from concurrent.futures import ThreadPoolExecutor
 from typing import IO, Any, cast
 
@@ -37,7 +38,18 @@ class ThreadPoolASGIHandler(ASGIHandler):
     def _build_response(self, scope: dict[str, Any], body_file: IO[bytes]) -> HttpResponseBase:
         request_started.send(sender=type(self), scope=scope)
         request, error_response = self.create_request(scope, body_file)
-        response = self.get_response(request) if request else cast(HttpResponseBase, error_response)
+        if request is None:
+            response = cast(HttpResponseBase, error_response)
+        else:
+            # DRF ignores a body without this header, which a chunked request lacks.
+            request.META["CONTENT_LENGTH"] = str(_get_size(body_file))
+            response = self.get_response(request)
         # Sends request_finished, which returns this thread's connection to the pool.
         response.close()
         return response
+
+
+def _get_size(file: IO[bytes]) -> int:
+    size = file.seek(0, os.SEEK_END)
+    file.seek(0)
+    return size

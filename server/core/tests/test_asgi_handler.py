@@ -23,6 +23,23 @@ async def test_request_body_reaches_view(handler):
     assert b"email: Enter a valid email address." in response["body"]
 
 
+async def test_body_without_content_length_reaches_view(handler):
+    communicator = HttpCommunicator(handler, "POST", "/auth/request", b'{"email": "x"}', HEADERS)
+
+    response = await communicator.get_response(TIMEOUT_SECONDS)
+
+    assert b"email: Enter a valid email address." in response["body"]
+
+
+async def test_oversized_body_without_content_length_is_too_large(handler, settings):
+    body = b" " * (settings.DATA_UPLOAD_MAX_MEMORY_SIZE + 1)
+    communicator = HttpCommunicator(handler, "POST", "/auth/request", body, HEADERS)
+
+    response = await communicator.get_response(TIMEOUT_SECONDS)
+
+    assert response["status"] == 413
+
+
 async def test_undecodable_query_is_bad_request(handler):
     communicator = HttpCommunicator(handler, "GET", "/health", headers=HEADERS)
     communicator.scope["query_string"] = b"\xff"

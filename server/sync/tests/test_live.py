@@ -107,6 +107,12 @@ async def test_socket_without_valid_token_is_closed(message, socket):
     await assert_closed(socket, consumers.CLOSE_UNAUTHORIZED)
 
 
+async def test_socket_on_unknown_path_is_refused():
+    is_connected, _ = await WebsocketCommunicator(application, "/unknown").connect(TIMEOUT_SECONDS)
+
+    assert not is_connected
+
+
 async def test_silent_socket_is_closed_after_timeout(socket, monkeypatch):
     monkeypatch.setattr(consumers, "AUTHENTICATION_TIMEOUT_SECONDS", 0)
 
