@@ -1,17 +1,32 @@
 /** What the editor says about an event's conflicts. */
-import { CONFLICT_HORIZON_DAYS } from '@/constants/limits';
+import { CONFLICT_HORIZON_DAYS, LIMITS } from '@/constants/limits';
 
 import { applyEdits } from '../applyEdits';
-import { addDays, type DateRange, DAY_MS, listDates, MINUTE_MS } from '../dates';
+import { compareStrings } from '../collections';
+import {
+  addDays,
+  countDaysBetween,
+  createRange,
+  type DateRange,
+  DAY_MS,
+  listDates,
+  MINUTE_MS,
+} from '../dates';
 import { createTable, type HouseholdView } from '../householdView';
-import { compareByStart, getDuration, type Interval, overlaps } from '../intervals';
+import { compareByStart, getDuration, type Interval } from '../intervals';
 import { explainConflict, listAddedConflicts, type MemberReasons } from '../queries/conflicts';
-import type { Member } from '../rows';
+import type { LocalDate, Member } from '../rows';
 import { listBusyPeriods } from '../rules/busyTime';
 import { detectConflicts, type DetectedConflict } from '../rules/detection';
 import { listOccurrences, type Occurrence } from '../rules/occurrences';
 import { requiresMember } from '../rules/participants';
-import { getIntervalRange, getPeriodInterval, type Instant } from '../zones';
+import {
+  getIntervalRange,
+  getPeriodInterval,
+  type Instant,
+  toInstant,
+  toLocalDate,
+} from '../zones';
 
 import { type EventFields, type EventTimes, getStoredInterval, toEventTimes } from './eventFields';
 import { deleteEvent, type EventChange, saveEvent } from './events';
@@ -19,7 +34,7 @@ import { deleteEvent, type EventChange, saveEvent } from './events';
 const SUGGESTION_COUNT = 3;
 const SUGGESTION_HOURS = { start: '08:00', end: '20:00' };
 const SUGGESTION_STEP_MS = 30 * MINUTE_MS;
-const SUGGESTION_DISTANCE_MS = 14 * DAY_MS;
+const SUGGESTION_DISTANCE_DAYS = 14;
 /** A conflict that an event adds or lengthens can be dated this many days outside the event. */
 const MARGIN_DAYS = 2;
 
@@ -28,9 +43,21 @@ export interface ExplainedConflict {
   members: MemberReasons[];
 }
 
-function getCheckedRange({ startDate, endDate, repeat }: EventFields): DateRange {
-  const daysAfter = repeat.freq === 'none' ? MARGIN_DAYS : CONFLICT_HORIZON_DAYS;
-  return { from: addDays(startDate, -MARGIN_DAYS), to: addDays(endDate, daysAfter) };
+/** Returns whether the event, or its repeat, goes on after the 60 days that a preview checks. */
+export function isPreviewTruncated({ startDate, endDate, repeat }: EventFields): boolean {
+  const lastDate = repeat.freq === 'none' ? endDate : (repeat.until ?? LIMITS.maxDate);
+  return countDaysBetween(startDate, lastDate) >= CONFLICT_HORIZON_DAYS;
+}
+
+function getCheckedRange(fields: EventFields): DateRange {
+  const { startDate, endDate, repeat } = fields;
+  const isShortSingleEvent = repeat.freq === 'none' && !isPreviewTruncated(fields);
+  return {
+    from: addDays(startDate, -MARGIN_DAYS),
+    to: isShortSingleEvent
+      ? addDays(endDate, MARGIN_DAYS)
+      : createRange(startDate, CONFLICT_HORIZON_DAYS).to,
+  };
 }
 
 function removeOriginal(view: HouseholdView, { occurrence, scope }: EventChange): HouseholdView {
@@ -38,8 +65,8 @@ function removeOriginal(view: HouseholdView, { occurrence, scope }: EventChange)
 }
 
 /**
- * Returns the conflicts that exist with the edited event and not without it. A repeat is checked
- * for 60 days. The end in `change.fields` must be after the start.
+ * Returns the conflicts that exist with the edited event and not without it. Only its first 60 days
+ * are checked. The end in `change.fields` must be after the start.
  */
 export function previewEventConflicts(
   view: HouseholdView,
@@ -67,20 +94,31 @@ export function listOccurrenceConflicts(
     .map((conflict) => ({ conflict, members: explainConflict(view, conflict) }));
 }
 
-/** Returns the other intervals as long as `original` within `searchWindow`, nearest first. */
-function listCandidates(original: Interval, searchWindow: Interval, timeZone: string): Interval[] {
-  const duration = getDuration(original);
+/** Returns the dates from `today` on that are near `eventDate`, nearest first and then latest. */
+function listCandidateDates(eventDate: LocalDate, today: LocalDate): LocalDate[] {
+  const anchorDate = eventDate > today ? eventDate : today;
+  const getDistance = (date: LocalDate) => Math.abs(countDaysBetween(anchorDate, date));
+  return listDates({
+    from: addDays(anchorDate, -SUGGESTION_DISTANCE_DAYS),
+    to: addDays(anchorDate, SUGGESTION_DISTANCE_DAYS),
+  })
+    .filter((date) => date >= today)
+    .sort(
+      (first, second) => getDistance(first) - getDistance(second) || compareStrings(second, first),
+    );
+}
+
+/** Returns the intervals on `date` that last as long as the event, nearest its start time first. */
+function listCandidates(fields: EventFields, date: LocalDate, timeZone: string): Interval[] {
+  const duration = getDuration(getStoredInterval(fields, timeZone));
+  const hours = getPeriodInterval(date, SUGGESTION_HOURS.start, SUGGESTION_HOURS.end, timeZone);
   const candidates = [];
-  for (const date of listDates(getIntervalRange(searchWindow, timeZone))) {
-    const hours = getPeriodInterval(date, SUGGESTION_HOURS.start, SUGGESTION_HOURS.end, timeZone);
-    for (let start = hours.start; start + duration <= hours.end; start += SUGGESTION_STEP_MS) {
-      candidates.push({ start, end: start + duration });
-    }
+  for (let start = hours.start; start + duration <= hours.end; start += SUGGESTION_STEP_MS) {
+    candidates.push({ start, end: start + duration });
   }
-  const getDistance = ({ start }: Interval) => Math.abs(start - original.start);
-  return candidates
-    .filter(({ start }) => start >= searchWindow.start && start !== original.start)
-    .sort((first, second) => getDistance(first) - getDistance(second));
+  const preferredStart = toInstant(date, fields.startTime, timeZone);
+  const getDistance = ({ start }: Interval) => Math.abs(start - preferredStart);
+  return candidates.sort((first, second) => getDistance(first) - getDistance(second));
 }
 
 /** Each candidate copies the events table, so this drops the rows that cannot matter. */
@@ -99,8 +137,8 @@ function areRequiredMembersFree(view: HouseholdView, fields: EventFields, time: 
 }
 
 /**
- * Returns the three nearest times after `now`, between 08:00 and 20:00, at which the edited
- * occurrence would create no conflict. They are sorted by start and do not overlap each other.
+ * Returns the nearest time after `now`, between 08:00 and 20:00, at which the edited occurrence
+ * would create no conflict, on each of the three nearest dates that have one. They are sorted.
  */
 export function suggestEventTimes(
   view: HouseholdView,
@@ -110,10 +148,6 @@ export function suggestEventTimes(
   if (change.fields.allDay) return [];
   const { timeZone } = view.user;
   const original = getStoredInterval(change.fields, timeZone);
-  const searchWindow = {
-    start: Math.max(now, original.start - SUGGESTION_DISTANCE_MS),
-    end: Math.max(now, original.start) + SUGGESTION_DISTANCE_MS,
-  };
   const baseline = removeOriginal(view, { ...change, scope: 'one' });
   const singleFields: EventFields = { ...change.fields, repeat: { freq: 'none', until: null } };
 
@@ -125,10 +159,12 @@ export function suggestEventTimes(
   }
 
   const suggestions: Interval[] = [];
-  for (const candidate of listCandidates(original, searchWindow, timeZone)) {
+  for (const date of listCandidateDates(change.fields.startDate, toLocalDate(now, timeZone))) {
     if (suggestions.length === SUGGESTION_COUNT) break;
-    const isDistinct = !suggestions.some((suggestion) => overlaps(suggestion, candidate));
-    if (isDistinct && isConflictFree(candidate)) suggestions.push(candidate);
+    const suggestion = listCandidates(change.fields, date, timeZone)
+      .filter(({ start }) => start >= now && start !== original.start)
+      .find(isConflictFree);
+    if (suggestion) suggestions.push(suggestion);
   }
   return suggestions.sort(compareByStart).map((interval) => toEventTimes(interval, timeZone));
 }
