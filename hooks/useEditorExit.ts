@@ -7,8 +7,8 @@ import { useDialogs } from './useDialogs';
 import { useGoBack } from './useGoBack';
 
 /**
- * Asks before an editor with unsaved edits closes, by any means. The returned function leaves
- * without asking, for use after a save or a delete; `navigate` defaults to going back.
+ * Asks before an editor with unsaved edits closes, by any means. The returned function leaves,
+ * once and without asking, for use after a save or a delete; `navigate` defaults to going back.
  */
 export function useEditorExit(hasUnsavedEdits: boolean): (navigate?: () => void) => void {
   const { t } = useTranslation();
@@ -31,6 +31,7 @@ export function useEditorExit(hasUnsavedEdits: boolean): (navigate?: () => void)
   });
 
   return (navigate = goBack) => {
+    if (isFinished.current) return;
     isFinished.current = true;
     navigate();
   };

@@ -1,17 +1,14 @@
 import isDeepEqual from 'fast-deep-equal';
 import { useTranslation } from 'react-i18next';
 
-import { LIMITS } from '@/constants/limits';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useServices } from '@/contexts/ServicesContext';
 import type { EventFields } from '@/lib/domain/commands/eventFields';
-import { findExceededLimit } from '@/lib/domain/commands/eventLimits';
 import { previewEventConflicts } from '@/lib/domain/commands/eventPreview';
-import { canEditEvent, deleteEvent, type EditScope, saveEvent } from '@/lib/domain/commands/events';
-import type { Edit } from '@/lib/domain/edits';
+import { deleteEvent, type EditScope, saveEvent } from '@/lib/domain/commands/events';
 import type { HouseholdView } from '@/lib/domain/householdView';
 import { getOccurrence, type Occurrence } from '@/lib/domain/rules/occurrences';
-import { extendRepeat } from '@/lib/forms/eventForm';
+import { canStillEdit, extendRepeat } from '@/lib/forms/eventForm';
 
 import { useDialogs } from './useDialogs';
 import { useSaveEdits } from './useSaveEdits';
@@ -59,24 +56,18 @@ export function useEventActions(newId: string): EventActions {
     });
   }
 
-  /** Tells the user why the server would reject `edits`, and returns false if it would. */
-  function checkEdits(edits: readonly Edit[], occurrence?: Occurrence): boolean {
-    const currentEvent = occurrence && view.events.get(occurrence.event.id);
-    if (currentEvent && !canEditEvent(view, currentEvent)) {
-      adapters.showToast({ text: t('events.errors.noLongerShared') });
-      return false;
-    }
-    const limitName = findExceededLimit(view, edits);
-    if (!limitName) return true;
-    adapters.showToast({ text: t(`events.limits.${limitName}`, { limit: LIMITS[limitName] }) });
-    return false;
+  /** Tells the user, and returns false, if the partner has become the owner meanwhile. */
+  function checkEditRights(occurrence: Occurrence): boolean {
+    const canEdit = canStillEdit(view, occurrence);
+    if (!canEdit) adapters.showToast({ text: t('events.errors.noLongerShared') });
+    return canEdit;
   }
 
   async function storeEvent(fields: EventFields, occurrence?: Occurrence): Promise<boolean> {
+    if (occurrence && !checkEditRights(occurrence)) return false;
     const scope = occurrence ? await askScope('save', occurrence, fields.repeat) : 'all';
     if (!scope) return false;
     const change = { fields: extendRepeat(fields), newId, occurrence, scope };
-    if (!checkEdits(saveEvent(view, change), occurrence)) return false;
     return saveEdits(
       (latest) =>
         saveEvent(latest, {
@@ -88,12 +79,12 @@ export function useEventActions(newId: string): EventActions {
   }
 
   async function removeEvent(occurrence: Occurrence): Promise<boolean> {
+    if (!checkEditRights(occurrence)) return false;
     const scope = await askScope('delete', occurrence);
-    if (!scope || !checkEdits(deleteEvent(view, occurrence, scope), occurrence)) return false;
-    return saveEdits(
-      (latest) => deleteEvent(latest, refreshOccurrence(latest, occurrence), scope),
-      { undoMessage: t('events.deleted', { title: occurrence.event.title }) },
-    );
+    if (!scope) return false;
+    return saveEdits((latest) => deleteEvent(latest, occurrence, scope), {
+      undoMessage: t('events.deleted', { title: occurrence.event.title }),
+    });
   }
 
   return { storeEvent, removeEvent };

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
-import { useServices } from '@/contexts/ServicesContext';
 import {
   applyPattern,
   type PatternApplication,
@@ -9,7 +8,6 @@ import {
   savePattern,
 } from '@/lib/domain/commands/patterns';
 import type { Pattern } from '@/lib/domain/rows';
-import { findCountLimitError } from '@/lib/forms/patternForm';
 
 import { useDialogs } from './useDialogs';
 import { useSaveEdits } from './useSaveEdits';
@@ -24,15 +22,8 @@ interface PatternActions {
 export function usePatternActions(): PatternActions {
   const { t } = useTranslation();
   const view = useHouseholdView();
-  const { adapters } = useServices();
   const saveEdits = useSaveEdits();
   const { askConfirmation } = useDialogs();
-
-  function checkCountLimits(application: PatternApplication): boolean {
-    const text = findCountLimitError(t, view, application);
-    if (text) adapters.showToast({ text });
-    return !text;
-  }
 
   function confirmReplacement(count: number): Promise<boolean> {
     return askConfirmation({
@@ -45,7 +36,6 @@ export function usePatternActions(): PatternActions {
 
   return {
     async applyPattern(application) {
-      if (!checkCountLimits(application)) return false;
       const preview = previewPattern(view, application);
       const { dayCount, lostManualEditCount, addedConflictCount } = preview;
       if (lostManualEditCount > 0 && !(await confirmReplacement(lostManualEditCount))) return false;
@@ -55,8 +45,7 @@ export function usePatternActions(): PatternActions {
       });
     },
 
-    async savePattern(application) {
-      if (!checkCountLimits(application)) return false;
+    savePattern(application) {
       return saveEdits((latest) => savePattern(latest, application), {
         undoMessage: t('patterns.saved', { name: application.pattern.name }),
       });

@@ -1,7 +1,9 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LIMITS } from '@/constants/limits';
 import { useServices } from '@/contexts/ServicesContext';
+import { type CountLimitName, findExceededLimit } from '@/lib/domain/commands/countLimits';
 import { planUndo } from '@/lib/domain/undo';
 import { playSuccessHaptic, playWarningHaptic } from '@/lib/haptics';
 import type { EditSource } from '@/lib/services';
@@ -13,7 +15,7 @@ interface SaveOptions {
   addsConflicts?: boolean;
 }
 
-/** Resolves to false when the edits could not be stored; `commitEdits` has then told the user. */
+/** Resolves to false, having told the user, when the edits exceed a limit or cannot be stored. */
 type SaveEdits = (source: EditSource, options?: SaveOptions) => Promise<boolean>;
 
 export function useSaveEdits(): SaveEdits {
@@ -23,13 +25,23 @@ export function useSaveEdits(): SaveEdits {
   return useCallback(
     async function saveEdits(source, { undoMessage, addsConflicts = false } = {}) {
       let undoEdits: EditSource = [];
+      let exceededLimit: CountLimitName | undefined;
       try {
         await commitEdits((view) => {
           const edits = typeof source === 'function' ? source(view) : source;
           undoEdits = planUndo(view, edits);
-          return edits;
+          exceededLimit = findExceededLimit(view, edits);
+          return exceededLimit ? [] : edits;
         });
       } catch {
+        playWarningHaptic();
+        return false;
+      }
+
+      if (exceededLimit) {
+        adapters.showToast({
+          text: t(`limits.${exceededLimit}`, { limit: LIMITS[exceededLimit] }),
+        });
         playWarningHaptic();
         return false;
       }

@@ -5,19 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormTextField } from '@/components/forms/FormTextField';
-import { Button, Chip, Field, Row, Sheet } from '@/components/ui';
+import { PeriodRows } from '@/components/forms/PeriodRows';
+import { Button, Sheet } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
-import { useServices } from '@/contexts/ServicesContext';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useNewId } from '@/hooks/useNewId';
 import { useSaveEdits } from '@/hooks/useSaveEdits';
-import { useWindowLimitCheck } from '@/hooks/useWindowLimitCheck';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { addCover, getCoverPeriod } from '@/lib/domain/commands/care';
-import { listRecentCaregiverNames } from '@/lib/domain/queries/care';
 import type { Conflict } from '@/lib/domain/queries/conflicts';
 import { capitalise } from '@/lib/formatting/createFormatter';
 import { createWindowNameSchema } from '@/lib/forms/careWindowForm';
 
-import { PeriodFields } from './PeriodFields';
+import { HouseholdTimeGroup } from './HouseholdTimeGroup';
+import { RecentCaregiverChips } from './RecentCaregiverChips';
 
 interface AddCoverSheetProps {
   conflict: Conflict;
@@ -28,52 +29,32 @@ interface AddCoverSheetProps {
 export function AddCoverSheet({ conflict, onClose }: AddCoverSheetProps): ReactElement {
   const { t } = useTranslation();
   const view = useHouseholdView();
-  const { adapters } = useServices();
   const { formatDate, formatTimeRange } = useFormatter();
   const saveEdits = useSaveEdits();
-  const checkLimit = useWindowLimitCheck('caregiverWindow');
-  const [id] = useState(() => adapters.generateId());
+  const id = useNewId();
   const [period, setPeriod] = useState(() => getCoverPeriod(view, conflict));
-  const recentNames = listRecentCaregiverNames(view);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ name: createWindowNameSchema(t, 'caregiverWindow') })),
     defaultValues: { name: '' },
   });
 
-  async function saveCover({ name }: { name: string }): Promise<void> {
-    if (!checkLimit()) return;
-    const undoMessage = t('care.cover.saved', {
-      name,
-      times: formatTimeRange(period.start, period.end),
-    });
-    if (await saveEdits(addCover(view, { id, caregiverName: name, ...period }), { undoMessage }))
-      onClose();
-  }
+  const saveCover = useSingleFlight(async ({ name }: { name: string }) => {
+    const edits = addCover(view, { id, caregiverName: name, ...period });
+    const times = formatTimeRange(period.start, period.end);
+    if (await saveEdits(edits, { undoMessage: t('care.cover.saved', { name, times }) })) onClose();
+  });
+  const submitName = handleSubmit(saveCover);
 
   return (
     <Sheet
       title={t('conflicts.addCover')}
       subtitle={capitalise(formatDate(period.date))}
       onClose={onClose}
-      footer={
-        <Button size="large" label={t('care.cover.save')} onPress={handleSubmit(saveCover)} />
-      }
+      footer={<Button size="large" label={t('care.cover.save')} onPress={submitName} />}
     >
-      <PeriodFields {...period} onChange={(name, time) => setPeriod({ ...period, [name]: time })} />
-      {recentNames.length > 0 && (
-        <Field label={t('care.cover.recent')}>
-          <Row wraps>
-            {recentNames.map((name) => (
-              <Chip
-                key={name}
-                label={name}
-                accessibilityLabel={t('care.cover.withName', { name })}
-                onPress={() => saveCover({ name })}
-              />
-            ))}
-          </Row>
-        </Field>
-      )}
+      <HouseholdTimeGroup>
+        <PeriodRows period={period} onChange={(times) => setPeriod({ ...period, ...times })} />
+      </HouseholdTimeGroup>
       <FormTextField
         control={control}
         name="name"
@@ -81,8 +62,9 @@ export function AddCoverSheet({ conflict, onClose }: AddCoverSheetProps): ReactE
         placeholder={t('care.caregiverWindow.namePlaceholder')}
         autoCapitalize="words"
         returnKeyType="done"
-        onSubmitEditing={handleSubmit(saveCover)}
+        onSubmitEditing={submitName}
       />
+      <RecentCaregiverChips onSelect={(name) => saveCover({ name })} />
     </Sheet>
   );
 }

@@ -1,18 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { NotFoundScreen } from '@/components/feedback/NotFoundScreen';
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { EditorScreen } from '@/components/forms/EditorScreen';
-import { Button } from '@/components/ui';
+import { FormTextField } from '@/components/forms/FormTextField';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
-import { useServices } from '@/contexts/ServicesContext';
 import { useEditorExit } from '@/hooks/useEditorExit';
+import { useFormValues } from '@/hooks/useFormValues';
+import { useNewId } from '@/hooks/useNewId';
 import { useToday } from '@/hooks/useNow';
 import { useSaveEdits } from '@/hooks/useSaveEdits';
-import { useWindowLimitCheck } from '@/hooks/useWindowLimitCheck';
 import {
   type CareWindow,
   findWindow,
@@ -29,70 +28,86 @@ import {
 } from '@/lib/forms/careWindowForm';
 
 import { CareWindowFields } from './CareWindowFields';
+import { RecentCaregiverChips } from './RecentCaregiverChips';
+import { StartingPointChips } from './StartingPointChips';
 
 interface CareWindowEditorProps {
   entity: WindowEntity;
   /** The row to edit. Without it the editor creates one, starting from `presetValues`. */
-  savedId?: string;
+  savedWindow?: CareWindow;
   presetValues?: Partial<CareWindowValues>;
 }
 
 export function CareWindowEditor({
   entity,
-  savedId,
+  savedWindow,
   presetValues,
 }: CareWindowEditorProps): ReactElement {
   const { t } = useTranslation();
   const view = useHouseholdView();
   const today = useToday();
-  const { adapters } = useServices();
   const saveEdits = useSaveEdits();
-  const checkLimit = useWindowLimitCheck(entity);
-  const [id] = useState(() => savedId ?? adapters.generateId());
-  const currentWindow = findWindow(view, entity, id);
-  // Read once, so that the editor outlives the deletion of its row.
-  const [openedWindow] = useState(currentWindow);
-  const excludedDates = currentWindow?.excludedDates ?? [];
+  const newId = useNewId();
+  const id = savedWindow?.id ?? newId;
+  // The partner may skip a date while the editor is open.
+  const excludedDates = findWindow(view, entity, id)?.excludedDates ?? [];
 
   const form = useForm({
     resolver: zodResolver(createCareWindowSchema(t, entity)),
-    defaultValues: openedWindow
-      ? toCareWindowValues(openedWindow, today)
+    defaultValues: savedWindow
+      ? toCareWindowValues(savedWindow, today)
       : { ...createCareWindowValues(today), ...presetValues },
   });
-  const exitEditor = useEditorExit(form.formState.isDirty);
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const [values, changeValues] = useFormValues(form, 'endDate');
+  const exitEditor = useEditorExit(isDirty);
 
-  async function saveValues(values: CareWindowValues): Promise<void> {
-    if (!currentWindow && !checkLimit()) return;
-    const window = { id, name: values.name, ...toWindowFields(values, excludedDates) };
-    if (await saveEdits(saveWindow(view, entity, window))) exitEditor();
+  async function saveValues(validValues: CareWindowValues): Promise<void> {
+    // Writing an unchanged form would revert the partner's edits since it opened.
+    const isUnchanged = savedWindow !== undefined && !isDirty;
+    const window = { id, name: validValues.name, ...toWindowFields(validValues, excludedDates) };
+    if (isUnchanged || (await saveEdits(saveWindow(view, entity, window)))) exitEditor();
   }
 
-  async function deleteWithUndo(window: CareWindow): Promise<void> {
+  async function deleteSavedWindow(window: CareWindow): Promise<void> {
     const undoMessage = t('care.deleted', { name: getWindowName(window) });
     if (await saveEdits(deleteWindow(window), { undoMessage })) exitEditor();
   }
 
-  if (savedId !== undefined && !openedWindow) return <NotFoundScreen />;
-
   return (
     <EditorScreen
-      title={t(`care.${entity}.${openedWindow ? 'editTitle' : 'newTitle'}`)}
+      title={t(`care.${entity}.${savedWindow ? 'editTitle' : 'newTitle'}`)}
       onSave={form.handleSubmit(saveValues)}
-      isSaving={form.formState.isSubmitting}
+      isSaving={isSubmitting}
     >
-      <CareWindowFields
-        form={form}
-        entity={entity}
-        isNew={!openedWindow}
-        excludedDates={excludedDates}
+      <FormTextField
+        control={form.control}
+        name="name"
+        variant="title"
+        label={t(`care.${entity}.name`)}
+        isLabelHidden
+        placeholder={t(`care.${entity}.namePlaceholder`)}
+        returnKeyType="done"
       />
-      {openedWindow && (
-        <Button
-          variant="danger"
-          icon={Trash2}
+      {!savedWindow && entity === 'careNeed' && (
+        <StartingPointChips name={values.name} onChange={changeValues} />
+      )}
+      {!savedWindow && entity === 'caregiverWindow' && (
+        <RecentCaregiverChips
+          selectedName={values.name}
+          onSelect={(name) => changeValues({ name })}
+        />
+      )}
+      <CareWindowFields
+        values={values}
+        errors={errors}
+        excludedDates={excludedDates}
+        onChange={changeValues}
+      />
+      {savedWindow && (
+        <DeleteButton
           label={t(`care.${entity}.delete`)}
-          onPress={() => deleteWithUndo(openedWindow)}
+          onDelete={() => deleteSavedWindow(savedWindow)}
         />
       )}
     </EditorScreen>

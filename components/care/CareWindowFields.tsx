@@ -1,88 +1,41 @@
 import Power from 'lucide-react-native/icons/power';
 import type { ReactElement } from 'react';
-import { type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
+import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { DateTimeChip } from '@/components/forms/DateTimeChip';
-import { FormTextField } from '@/components/forms/FormTextField';
-import { Chip, Field, ListRow, Row, RowGroup, SegmentedControl, SwitchRow } from '@/components/ui';
-import { useHouseholdView } from '@/contexts/HouseholdViewContext';
+import { DateTimeRow } from '@/components/forms/DateTimeRow';
+import { PeriodRows } from '@/components/forms/PeriodRows';
+import { Field, RowGroup, SegmentedControl, SwitchRow } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
-import type { WindowEntity } from '@/lib/domain/careWindows';
-import { listRecentCaregiverNames } from '@/lib/domain/queries/care';
 import type { LocalDate } from '@/lib/domain/rows';
-import {
-  type CareWindowValues,
-  STARTING_POINT_KEYS,
-  STARTING_POINTS,
-} from '@/lib/forms/careWindowForm';
+import type { CareWindowValues } from '@/lib/forms/careWindowForm';
 
 import { DateLimitFields } from './DateLimitFields';
-import { PeriodFields } from './PeriodFields';
+import { HouseholdTimeGroup } from './HouseholdTimeGroup';
 import { SkippedDateList } from './SkippedDateList';
 import { WeekdayPicker } from './WeekdayPicker';
 
-type Suggestion = Partial<CareWindowValues> & { name: string };
-
 interface CareWindowFieldsProps {
-  form: UseFormReturn<CareWindowValues>;
-  entity: WindowEntity;
-  isNew: boolean;
+  values: CareWindowValues;
+  errors: FieldErrors<CareWindowValues>;
   excludedDates: readonly LocalDate[];
+  onChange: (changes: Partial<CareWindowValues>) => void;
 }
 
+/** The days and times on which a window applies. */
 export function CareWindowFields({
-  form,
-  entity,
-  isNew,
+  values,
+  errors,
   excludedDates,
+  onChange,
 }: CareWindowFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const view = useHouseholdView();
   const today = useToday();
-  const { control } = form;
-  const values = useWatch({ control, compute: (current: CareWindowValues) => current });
-  const { errors, isSubmitted } = useFormState({ control });
+  const { restoredDates } = values;
   const isWeekly = values.recurrence === 'weekly';
-
-  const suggestions: Suggestion[] =
-    entity === 'careNeed'
-      ? STARTING_POINT_KEYS.map((key) => ({
-          name: t(`care.startingPoints.${key}`),
-          ...STARTING_POINTS[key],
-        }))
-      : listRecentCaregiverNames(view).map((name) => ({ name }));
-
-  function updateValues(update: Partial<CareWindowValues>): void {
-    form.setValues(update, { shouldDirty: true });
-    if (isSubmitted) void form.trigger();
-  }
 
   return (
     <>
-      <FormTextField
-        control={control}
-        name="name"
-        variant="title"
-        isLabelHidden
-        label={t(`care.${entity}.name`)}
-        placeholder={t(`care.${entity}.namePlaceholder`)}
-        returnKeyType="done"
-      />
-      {isNew && suggestions.length > 0 && (
-        <Row wraps>
-          {suggestions.map((suggestion) => (
-            <Chip
-              key={suggestion.name}
-              label={suggestion.name}
-              isSelected={suggestion.name === values.name}
-              onPress={() => updateValues(suggestion)}
-              style={entity === 'careNeed' && styles.startingPoint}
-            />
-          ))}
-        </Row>
-      )}
       <Field label={t('care.editor.when')} error={errors.weekdays?.message}>
         <SegmentedControl
           label={t('care.editor.when')}
@@ -91,48 +44,29 @@ export function CareWindowFields({
             { value: 'once', label: t('care.editor.once') },
           ]}
           value={values.recurrence}
-          onChange={(recurrence) => updateValues({ recurrence })}
+          onChange={(recurrence) => onChange({ recurrence })}
         />
         {isWeekly && (
-          <WeekdayPicker
-            value={values.weekdays}
-            onChange={(weekdays) => updateValues({ weekdays })}
-          />
+          <WeekdayPicker value={values.weekdays} onChange={(weekdays) => onChange({ weekdays })} />
         )}
       </Field>
-      <PeriodFields
-        start={values.start}
-        end={values.end}
-        onChange={(name, time) => updateValues({ [name]: time })}
-        dateRow={
-          !isWeekly && (
-            <ListRow
-              title={t('care.editor.date')}
-              trailing={
-                <DateTimeChip
-                  mode="date"
-                  label={t('care.editor.date')}
-                  value={values.date}
-                  onChange={(date) => updateValues({ date })}
-                />
-              }
-            />
-          )
-        }
-      />
+      <HouseholdTimeGroup>
+        {!isWeekly && (
+          <DateTimeRow
+            mode="date"
+            label={t('care.editor.date')}
+            value={values.date}
+            onChange={(date) => onChange({ date })}
+          />
+        )}
+        <PeriodRows period={values} onChange={onChange} />
+      </HouseholdTimeGroup>
       {isWeekly && (
         <>
-          <DateLimitFields
-            startDate={values.startDate}
-            endDate={values.endDate}
-            error={errors.endDate?.message}
-            onChange={(name, date) => updateValues({ [name]: date })}
-          />
+          <DateLimitFields values={values} error={errors.endDate?.message} onChange={onChange} />
           <SkippedDateList
-            dates={excludedDates.filter(
-              (date) => date >= today && !values.restoredDates.includes(date),
-            )}
-            onRestore={(date) => updateValues({ restoredDates: [...values.restoredDates, date] })}
+            dates={excludedDates.filter((date) => date >= today && !restoredDates.includes(date))}
+            onRestore={(date) => onChange({ restoredDates: [...restoredDates, date] })}
           />
         </>
       )}
@@ -142,13 +76,9 @@ export function CareWindowFields({
           title={t('care.editor.active')}
           subtitle={t('care.editor.activeHint')}
           value={values.active}
-          onChange={(active) => updateValues({ active })}
+          onChange={(active) => onChange({ active })}
         />
       </RowGroup>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  startingPoint: { flexBasis: '40%', flexGrow: 1 },
-});

@@ -3,9 +3,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
-import { Button, Divider, IconDisc, ListRow, RowGroup, SectionTitle, Sheet } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Divider,
+  IconDisc,
+  ListRow,
+  RowGroup,
+  SectionTitle,
+  Sheet,
+} from '@/components/ui';
+import { SPACING } from '@/constants/spacing';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useToday } from '@/hooks/useNow';
 import type { CareWindow, WindowEntity } from '@/lib/domain/careWindows';
@@ -65,13 +75,21 @@ export function CareWindowSection({ entity, emptyContent }: CareWindowSectionPro
       )}
       {isPastOpen && (
         <Sheet isFullHeight title={t(`care.${entity}.past`)} onClose={() => setIsPastOpen(false)}>
-          <FlatList
-            data={past}
-            renderItem={({ item }) => renderRow(item)}
-            ItemSeparatorComponent={Divider}
-          />
+          <Card style={styles.pastCard}>
+            <FlatList
+              data={past}
+              renderItem={({ item }) => renderRow(item)}
+              ItemSeparatorComponent={Divider}
+              contentContainerStyle={styles.pastRows}
+            />
+          </Card>
         </Sheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pastCard: { flexShrink: 1, padding: 0, overflow: 'hidden' },
+  pastRows: { paddingHorizontal: SPACING.lg },
+});

@@ -1,83 +1,27 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DateTimeChip, DateTimePrompt } from '@/components/forms/DateTimeChip';
-import { Chip, Field, IconButton, ListRow, Row, RowGroup, SwitchRow } from '@/components/ui';
+import { OptionalDateRow } from '@/components/forms/OptionalDateRow';
+import { Field, RowGroup, SwitchRow } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
-import type { LocalDate } from '@/lib/domain/rows';
-
-interface OptionalDateRowProps {
-  label: string;
-  value: LocalDate | null;
-  /** Where the picker opens while there is no value. */
-  initialDate: LocalDate;
-  onChange: (value: LocalDate | null) => void;
-}
-
-function OptionalDateRow({
-  label,
-  value,
-  initialDate,
-  onChange,
-}: OptionalDateRowProps): ReactElement {
-  const { t } = useTranslation();
-  const [isPicking, setIsPicking] = useState(false);
-  const pickerProps = { mode: 'date', label, onChange } as const;
-  const noDateText = t('care.dates.none');
-
-  return (
-    <>
-      <ListRow
-        title={label}
-        trailing={
-          value === null ? (
-            <Chip
-              label={noDateText}
-              accessibilityLabel={`${label}, ${noDateText}`}
-              onPress={() => setIsPicking(true)}
-            />
-          ) : (
-            <Row gap="xs">
-              <DateTimeChip {...pickerProps} value={value} dateStyle="dayShortMonthYear" />
-              <IconButton
-                icon={X}
-                label={t('care.dates.clear', { label })}
-                onPress={() => onChange(null)}
-              />
-            </Row>
-          )
-        }
-      />
-      {isPicking && (
-        <DateTimePrompt {...pickerProps} value={initialDate} onClose={() => setIsPicking(false)} />
-      )}
-    </>
-  );
-}
+import type { CareWindowValues } from '@/lib/forms/careWindowForm';
 
 interface DateLimitFieldsProps {
-  startDate: LocalDate | null;
-  endDate: LocalDate | null;
+  values: CareWindowValues;
   error?: string;
-  onChange: (name: 'startDate' | 'endDate', date: LocalDate | null) => void;
+  onChange: (changes: Partial<CareWindowValues>) => void;
 }
 
-export function DateLimitFields({
-  startDate,
-  endDate,
-  error,
-  onChange,
-}: DateLimitFieldsProps): ReactElement {
+export function DateLimitFields({ values, error, onChange }: DateLimitFieldsProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const { startDate, endDate } = values;
   const [isLimited, setIsLimited] = useState(startDate !== null || endDate !== null);
 
   function toggleLimits(value: boolean): void {
     setIsLimited(value);
-    onChange('startDate', null);
-    onChange('endDate', null);
+    onChange({ startDate: null, endDate: null });
   }
 
   return (
@@ -95,7 +39,9 @@ export function DateLimitFields({
             label={t('care.dates.first')}
             value={startDate}
             initialDate={today}
-            onChange={(date) => onChange('startDate', date)}
+            emptyText={t('care.dates.none')}
+            clearLabel={t('care.dates.removeFirst')}
+            onChange={(date) => onChange({ startDate: date })}
           />
         )}
         {isLimited && (
@@ -103,7 +49,9 @@ export function DateLimitFields({
             label={t('care.dates.last')}
             value={endDate}
             initialDate={startDate ?? today}
-            onChange={(date) => onChange('endDate', date)}
+            emptyText={t('care.dates.none')}
+            clearLabel={t('care.dates.removeLast')}
+            onChange={(date) => onChange({ endDate: date })}
           />
         )}
       </RowGroup>

@@ -14,7 +14,7 @@ import { listExcludedWindows, listWindowPeriodsOn } from '@/lib/domain/queries/c
 import type { LocalDate } from '@/lib/domain/rows';
 import { describeCareWindow } from '@/lib/formatting/describeCareWindow';
 
-import { RestoreButton } from './SkippedDateList';
+import { RestoreButton } from './RestoreButton';
 import { WINDOW_APPEARANCE } from './windowAppearance';
 
 /** The care needs and caregivers of one date, with the changes that apply to that date only. */

@@ -1,28 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Field, ListRow, RowGroup } from '@/components/ui';
+import { Field, ListRow, RowGroup } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { LocalDate } from '@/lib/domain/rows';
 import { capitalise } from '@/lib/formatting/createFormatter';
 
-export function RestoreButton({
-  name,
-  onPress,
-}: {
-  name: string;
-  onPress: () => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Button
-      variant="secondary"
-      label={t('care.restore')}
-      accessibilityLabel={`${t('care.restore')} ${name}`}
-      onPress={onPress}
-    />
-  );
-}
+import { RestoreButton } from './RestoreButton';
 
 interface SkippedDateListProps {
   dates: LocalDate[];

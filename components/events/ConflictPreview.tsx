@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import type { EventTimes } from '@/lib/domain/commands/eventFields';
-import { previewEventConflicts } from '@/lib/domain/commands/eventPreview';
+import { isPreviewTruncated, previewEventConflicts } from '@/lib/domain/commands/eventPreview';
 import type { EventChange } from '@/lib/domain/commands/events';
 import { toLocalDate } from '@/lib/domain/zones';
 import { type EventSettings, extendRepeat } from '@/lib/forms/eventForm';
@@ -48,7 +48,11 @@ export function ConflictPreview({
     conflicts.some(({ conflict }) => toLocalDate(conflict.start, view.user.timeZone) <= endDate);
 
   return (
-    <EventConflictsCard conflicts={conflicts} eventDate={startDate}>
+    <EventConflictsCard
+      conflicts={conflicts}
+      eventDate={startDate}
+      isTruncated={isPreviewTruncated(change.fields)}
+    >
       {offersFreeTimes && <FreeTimeChips view={view} change={change} onSelect={onMove} />}
     </EventConflictsCard>
   );

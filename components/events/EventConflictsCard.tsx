@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ICON_BY_CAUSE } from '@/components/conflicts/causeIcons';
 import { MemberAvatar } from '@/components/schedule/MemberAvatar';
 import { Card, Column, IconDisc, Row, Text } from '@/components/ui';
+import { CONFLICT_HORIZON_DAYS } from '@/constants/limits';
 import { useWordingContext } from '@/hooks/useWordingContext';
 import type { ExplainedConflict } from '@/lib/domain/commands/eventPreview';
 import type { LocalDate } from '@/lib/domain/rows';
@@ -60,12 +61,15 @@ interface EventConflictsCardProps extends PropsWithChildren {
   conflicts: readonly ExplainedConflict[];
   /** The event's start date. A conflict on another date names that date. */
   eventDate: LocalDate;
+  /** Whether the event goes on after the days that `conflicts` covers. */
+  isTruncated?: boolean;
 }
 
 /** An event's first conflicts in words, and the count of the rest. */
 export function EventConflictsCard({
   conflicts,
   eventDate,
+  isTruncated = false,
   children,
 }: EventConflictsCardProps): ReactElement | null {
   const { t } = useTranslation();
@@ -78,7 +82,10 @@ export function EventConflictsCard({
       ))}
       {hiddenCount > 0 && (
         <Text variant="secondaryStrong" tone="danger">
-          {t('events.preview.more', { count: hiddenCount })}
+          {t(isTruncated ? 'events.preview.moreInFirstDays' : 'events.preview.more', {
+            count: hiddenCount,
+            dayCount: CONFLICT_HORIZON_DAYS,
+          })}
         </Text>
       )}
       {children}

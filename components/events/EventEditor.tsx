@@ -1,25 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { EditorScreen } from '@/components/forms/EditorScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { Button } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useEditorExit } from '@/hooks/useEditorExit';
 import { useEventActions } from '@/hooks/useEventActions';
+import { useNewId } from '@/hooks/useNewId';
 import { useReminderPermissionDialog } from '@/hooks/useNotificationPermission';
 import type { EventFields } from '@/lib/domain/commands/eventFields';
 import type { Occurrence } from '@/lib/domain/rules/occurrences';
 import {
+  canStillEdit,
   createEventSchema,
   type EventSettings,
   type EventValues,
   findEventErrors,
+  removeFormerPartner,
   toEventValues,
 } from '@/lib/forms/eventForm';
 import { previewReminder } from '@/lib/notifications/previewReminder';
@@ -40,8 +42,7 @@ export function EventEditor({ initialFields, occurrence }: EventEditorProps): Re
   const router = useRouter();
   const view = useHouseholdView();
   const { adapters } = useServices();
-  // One id for the life of the editor, so that a repeated save writes the same row.
-  const [newId] = useState(() => adapters.generateId());
+  const newId = useNewId();
   const { storeEvent, removeEvent } = useEventActions(newId);
   const offerReminderPermission = useReminderPermissionDialog();
 
@@ -52,15 +53,14 @@ export function EventEditor({ initialFields, occurrence }: EventEditorProps): Re
   });
   const { isDirty, isSubmitting } = formState;
   const exitEditor = useEditorExit(isDirty);
-  const { value: settings, onChange: setSettings } = useController({
-    control,
-    name: 'settings',
-  }).field;
+  const { field: settingsField } = useController({ control, name: 'settings' });
+  const settings = removeFormerPartner(view, settingsField.value);
   const errors = findEventErrors(t, settings, view.user.timeZone, occurrence?.event.repeat);
   const settingsError = errors.times ?? errors.repeat;
+  const canPreview = !settingsError && (!occurrence || canStillEdit(view, occurrence));
 
   function changeSettings(changes: Partial<EventSettings>): void {
-    setSettings({ ...settings, ...changes });
+    settingsField.onChange({ ...settings, ...changes });
   }
 
   async function saveValues({ title, note }: EventValues): Promise<void> {
@@ -97,7 +97,7 @@ export function EventEditor({ initialFields, occurrence }: EventEditorProps): Re
         returnKeyType="done"
       />
       <EventTimeFields settings={settings} error={errors.times} onChange={changeSettings} />
-      {!settingsError && (
+      {canPreview && (
         <ConflictPreview
           settings={settings}
           newId={newId}
@@ -119,12 +119,7 @@ export function EventEditor({ initialFields, occurrence }: EventEditorProps): Re
         onChange={changeSettings}
       />
       {occurrence && (
-        <Button
-          variant="danger"
-          icon={Trash2}
-          label={t('events.delete')}
-          onPress={() => deleteOccurrence(occurrence)}
-        />
+        <DeleteButton label={t('events.delete')} onDelete={() => deleteOccurrence(occurrence)} />
       )}
     </EditorScreen>
   );

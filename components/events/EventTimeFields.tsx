@@ -30,7 +30,7 @@ function BoundaryRow({
   const today = useToday();
   return (
     <Row wraps style={styles.row}>
-      <Text variant="bodyStrong">{t(`common.${boundary}s`)}</Text>
+      <Text variant="bodyStrong">{t(boundary === 'start' ? 'common.starts' : 'common.ends')}</Text>
       <Row wraps style={styles.chips}>
         <DateTimeChip
           mode="date"

@@ -58,15 +58,22 @@ export function DateTimePrompt({
   );
 }
 
+export interface DateTimeChipProps extends PickerProps {
+  dateStyle?: DateStyle;
+  /** Shown instead of `value`, which is then only where the picker opens. */
+  placeholder?: string;
+}
+
 /** Shows a date or a time, and opens its picker. */
 export function DateTimeChip({
   dateStyle,
+  placeholder,
   ...pickerProps
-}: PickerProps & { dateStyle?: DateStyle }): ReactElement {
+}: DateTimeChipProps): ReactElement {
   const { formatDate, formatTime } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
   const { mode, label, value } = pickerProps;
-  const text = mode === 'date' ? formatDate(value, dateStyle) : formatTime(value);
+  const text = placeholder ?? (mode === 'date' ? formatDate(value, dateStyle) : formatTime(value));
 
   function openPicker(): void {
     Keyboard.dismiss();

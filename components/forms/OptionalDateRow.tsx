@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { Chip, IconButton, ListRow, Row } from '@/components/ui';
+import { IconButton, ListRow, Row } from '@/components/ui';
 import type { LocalDate } from '@/lib/domain/rows';
 
-import { DateTimeChip, DateTimePrompt } from './DateTimeChip';
+import { DateTimeChip } from './DateTimeChip';
 
 interface OptionalDateRowProps {
   label: string;
@@ -29,32 +29,25 @@ export function OptionalDateRow({
   clearLabel,
   onChange,
 }: OptionalDateRowProps): ReactElement {
-  const [isPicking, setIsPicking] = useState(false);
-  const pickerProps = { mode: 'date', label, onChange } as const;
-
   return (
-    <>
-      <ListRow
-        icon={icon}
-        title={label}
-        trailing={
-          value === null ? (
-            <Chip
-              label={emptyText}
-              accessibilityLabel={`${label}, ${emptyText}`}
-              onPress={() => setIsPicking(true)}
-            />
-          ) : (
-            <Row gap="xs">
-              <DateTimeChip {...pickerProps} value={value} dateStyle="dayShortMonthYear" />
-              <IconButton icon={X} label={clearLabel} onPress={() => onChange(null)} />
-            </Row>
-          )
-        }
-      />
-      {isPicking && (
-        <DateTimePrompt {...pickerProps} value={initialDate} onClose={() => setIsPicking(false)} />
-      )}
-    </>
+    <ListRow
+      icon={icon}
+      title={label}
+      trailing={
+        <Row gap="xs">
+          <DateTimeChip
+            mode="date"
+            label={label}
+            dateStyle="dayShortMonthYear"
+            value={value ?? initialDate}
+            placeholder={value === null ? emptyText : undefined}
+            onChange={onChange}
+          />
+          {value !== null && (
+            <IconButton icon={X} label={clearLabel} onPress={() => onChange(null)} />
+          )}
+        </Row>
+      }
+    />
   );
 }

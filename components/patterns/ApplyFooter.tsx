@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '@/components/ui';
 import { CONFLICT_HORIZON_DAYS } from '@/constants/limits';
-import type { PatternPreview } from '@/lib/domain/commands/patterns';
+
+import { usePatternPreview } from './PatternPreviewContext';
 
 interface ApplyFooterProps {
-  preview: PatternPreview | null;
   isDisabled: boolean;
   onApply: () => void;
 }
 
 /** The Apply button, under the number of conflicts that it would add. */
-export function ApplyFooter({ preview, isDisabled, onApply }: ApplyFooterProps): ReactElement {
+export function ApplyFooter({ isDisabled, onApply }: ApplyFooterProps): ReactElement {
   const { t } = useTranslation();
+  const preview = usePatternPreview();
   const conflictCount = preview?.addedConflictCount ?? 0;
   return (
     <>

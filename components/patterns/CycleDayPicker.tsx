@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -12,8 +12,16 @@ import type { StepType } from '@/lib/forms/patternDraft';
 
 import { StepButton } from './StepButton';
 
-const STEP_PITCH = MIN_TOUCH_SIZE + SPACING.xs;
+const MIN_STEP_PITCH = MIN_TOUCH_SIZE + SPACING.xs;
 const VISIBLE_STEPS_BEFORE_SELECTION = 3;
+
+/** Widens steps that overflow until the edge cuts one in half, which shows that they scroll. */
+function getStepPitch(stepCount: number, viewportWidth: number): number {
+  const width = viewportWidth - SPACING.lg;
+  if (width < MIN_STEP_PITCH || stepCount * MIN_STEP_PITCH <= width) return MIN_STEP_PITCH;
+  const visibleStepCount = Math.floor(width / MIN_STEP_PITCH - 0.5) + 0.5;
+  return width / visibleStepCount;
+}
 
 interface CycleDayPickerProps {
   stepTypes: readonly StepType[];
@@ -33,12 +41,15 @@ export function CycleDayPicker({
   const { formatDate } = useFormatter();
   const isAnimated = !useReducedMotion();
   const scroller = useRef<ScrollView>(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
   const question =
     date === useToday()
       ? t('patterns.cycleDay.today')
       : t('patterns.cycleDay.date', { date: formatDate(date) });
 
-  const scrollX = Math.max(0, selectedIndex - VISIBLE_STEPS_BEFORE_SELECTION) * STEP_PITCH;
+  const stepPitch = getStepPitch(stepTypes.length, viewportWidth);
+  const stepStyle = useMemo(() => [styles.step, { width: stepPitch - SPACING.xs }], [stepPitch]);
+  const scrollX = Math.max(0, selectedIndex - VISIBLE_STEPS_BEFORE_SELECTION) * stepPitch;
 
   useEffect(() => {
     scroller.current?.scrollTo({ x: scrollX, animated: isAnimated });
@@ -50,6 +61,8 @@ export function CycleDayPicker({
       <ScrollView
         ref={scroller}
         horizontal
+        keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={() => scroller.current?.scrollTo({ x: scrollX, animated: false })}
         style={styles.scroller}
@@ -64,7 +77,7 @@ export function CycleDayPicker({
               isSelected={index === selectedIndex}
               isNumbered
               onPress={onSelect}
-              style={styles.step}
+              style={stepStyle}
             />
           ))}
         </Row>
@@ -77,5 +90,5 @@ const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.md },
   scroller: { marginHorizontal: -SPACING.lg },
   steps: { paddingHorizontal: SPACING.lg },
-  step: { width: MIN_TOUCH_SIZE, gap: SPACING.xs },
+  step: { gap: SPACING.xs },
 });

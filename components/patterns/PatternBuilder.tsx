@@ -1,20 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import isDeepEqual from 'fast-deep-equal';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { EditorScreen } from '@/components/forms/EditorScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Button } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useEditorExit } from '@/hooks/useEditorExit';
+import { useNewId } from '@/hooks/useNewId';
 import { usePatternActions } from '@/hooks/usePatternActions';
-import { usePatternPreview } from '@/hooks/usePatternPreview';
-import type { PatternApplication } from '@/lib/domain/commands/patterns';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
 import type { LocalDate, Pattern } from '@/lib/domain/rows';
 import { toIsoInstant } from '@/lib/domain/zones';
 import {
@@ -31,6 +31,7 @@ import {
   getUneditedTemplate,
   listAvailableTypes,
   listStepTypes,
+  type PatternIdentity,
   suggestPatternName,
   toPatternApplication,
 } from '@/lib/forms/patternForm';
@@ -39,6 +40,7 @@ import { listPatternTemplates } from '@/lib/forms/patternTemplates';
 import { ApplyFooter } from './ApplyFooter';
 import { CycleDayPicker } from './CycleDayPicker';
 import { PatternPreviewCard } from './PatternPreviewCard';
+import { PatternPreviewProvider } from './PatternPreviewContext';
 import { PatternRangeFields } from './PatternRangeFields';
 import { SequenceEditor } from './SequenceEditor';
 import { TemplateHours } from './TemplateHours';
@@ -60,6 +62,7 @@ export function PatternBuilder({
   const view = useHouseholdView();
   const { adapters } = useServices();
   const actions = usePatternActions();
+  const newId = useNewId();
 
   const templates = useMemo(
     () => listPatternTemplates(t, view, () => adapters.generateId()),
@@ -75,7 +78,6 @@ export function PatternBuilder({
     defaultValues: { name: savedPattern?.name ?? '' },
   });
   const exitEditor = useEditorExit(formState.isDirty || !isDeepEqual(draft, initialDraft));
-  const preview = usePatternPreview(draft);
 
   const { steps, template } = draft;
   const uneditedTemplate = getUneditedTemplate(draft);
@@ -92,86 +94,84 @@ export function PatternBuilder({
     [],
   );
 
-  function createSubmitHandler(
-    action: (application: PatternApplication) => Promise<boolean>,
-  ): () => void {
-    return handleSubmit(async ({ name }) => {
-      const { id, createdAt } = savedPattern ??
-        findRepeatedPattern(view, draft, name) ?? {
-          id: adapters.generateId(),
-          createdAt: toIsoInstant(adapters.clock.now()),
-        };
-      const identity = { id, createdAt, name: name || suggestedName };
-      if (await action(toPatternApplication(view, draft, identity))) exitEditor();
-    });
+  function getIdentity(name: string): PatternIdentity {
+    const newPattern = { id: newId, createdAt: toIsoInstant(adapters.clock.now()) };
+    const { id, createdAt } = savedPattern ?? findRepeatedPattern(view, draft, name) ?? newPattern;
+    return { id, createdAt, name: name || suggestedName };
   }
 
-  async function deletePattern(pattern: Pattern): Promise<void> {
+  const submitPattern = useSingleFlight(async (actionName: 'applyPattern' | 'savePattern') => {
+    await handleSubmit(async ({ name }) => {
+      const application = toPatternApplication(view, draft, getIdentity(name));
+      if (await actions[actionName](application)) exitEditor();
+    })();
+  });
+
+  async function deleteSavedPattern(pattern: Pattern): Promise<void> {
     if (await actions.deletePattern(pattern)) exitEditor();
   }
 
   return (
-    <EditorScreen
-      title={savedPattern?.name ?? t('patterns.builderTitle')}
-      footer={
-        <ApplyFooter
-          preview={preview}
-          isDisabled={!isApplicable(draft) || formState.isSubmitting}
-          onApply={createSubmitHandler(actions.applyPattern)}
-        />
-      }
-    >
-      {!savedPattern && (
-        <TemplatePicker
-          templates={templates}
-          selectedId={uneditedTemplate?.id}
-          onSelect={loadTemplate}
-        />
-      )}
-      <SequenceEditor
-        key={template?.id}
-        stepTypes={stepTypes}
-        shiftTypes={listAvailableTypes(view, draft)}
-        onChange={(changedSteps) => setDraft(changeSteps(draft, changedSteps))}
-        canCreateType={!uneditedTemplate}
-      />
-      {steps.length > 1 && (
-        <CycleDayPicker
+    <PatternPreviewProvider draft={draft}>
+      <EditorScreen
+        title={savedPattern?.name ?? t('patterns.builderTitle')}
+        footer={
+          <ApplyFooter
+            isDisabled={!isApplicable(draft) || formState.isSubmitting}
+            onApply={() => submitPattern('applyPattern')}
+          />
+        }
+      >
+        {!savedPattern && (
+          <TemplatePicker
+            templates={templates}
+            selectedId={uneditedTemplate?.id}
+            onSelect={loadTemplate}
+          />
+        )}
+        <SequenceEditor
+          key={template?.id}
           stepTypes={stepTypes}
-          date={draft.range.from}
-          selectedIndex={draft.startStep}
-          onSelect={selectCycleDay}
+          shiftTypes={listAvailableTypes(view, draft)}
+          onChange={(changedSteps) => setDraft(changeSteps(draft, changedSteps))}
+          canCreateType={!uneditedTemplate}
         />
-      )}
-      {template && !savedPattern && <TemplateHours stepTypes={stepTypes} />}
-      <PatternRangeFields draft={draft} onChange={setDraft} />
-      {preview && <PatternPreviewCard preview={preview} />}
-      {steps.length > 0 && (
-        <>
-          <FormTextField
-            control={control}
-            name="name"
-            label={t('patterns.name')}
-            placeholder={suggestedName}
-            returnKeyType="done"
+        {steps.length > 1 && (
+          <CycleDayPicker
+            stepTypes={stepTypes}
+            date={draft.range.from}
+            selectedIndex={draft.startStep}
+            onSelect={selectCycleDay}
           />
-          <Button
-            variant="secondary"
-            icon={Bookmark}
-            label={t('patterns.saveOnly')}
-            onPress={createSubmitHandler(actions.savePattern)}
-            isDisabled={formState.isSubmitting}
+        )}
+        {template && !savedPattern && <TemplateHours stepTypes={stepTypes} />}
+        <PatternRangeFields draft={draft} onChange={setDraft} />
+        <PatternPreviewCard />
+        {steps.length > 0 && (
+          <>
+            <FormTextField
+              control={control}
+              name="name"
+              label={t('patterns.name')}
+              placeholder={suggestedName}
+              returnKeyType="done"
+            />
+            <Button
+              variant="secondary"
+              icon={Bookmark}
+              label={t('patterns.saveOnly')}
+              onPress={() => submitPattern('savePattern')}
+              isDisabled={formState.isSubmitting}
+            />
+          </>
+        )}
+        {savedPattern && (
+          <DeleteButton
+            label={t('patterns.deletion.action')}
+            onDelete={() => deleteSavedPattern(savedPattern)}
           />
-        </>
-      )}
-      {savedPattern && (
-        <Button
-          variant="danger"
-          icon={Trash2}
-          label={t('patterns.deletion.action')}
-          onPress={() => deletePattern(savedPattern)}
-        />
-      )}
-    </EditorScreen>
+        )}
+      </EditorScreen>
+    </PatternPreviewProvider>
   );
 }

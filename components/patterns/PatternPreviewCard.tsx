@@ -13,8 +13,9 @@ import { useFormatter } from '@/hooks/useFormatter';
 import type { PatternPreview } from '@/lib/domain/commands/patterns';
 
 import { gridStyles } from './gridStyles';
+import { usePatternPreview } from './PatternPreviewContext';
 
-function PreviewDay({
+const PreviewDay = memo(function PreviewDay({
   date,
   chip,
   isKeptManualEdit,
@@ -42,15 +43,14 @@ function PreviewDay({
       )}
     </View>
   );
-}
+});
 
 /** What applying would do: the manual edits that it replaces, and its first days. */
-export const PatternPreviewCard = memo(function PatternPreviewCard({
-  preview,
-}: {
-  preview: PatternPreview;
-}): ReactElement {
+export const PatternPreviewCard = memo(function PatternPreviewCard(): ReactElement | null {
   const { t } = useTranslation();
+  const preview = usePatternPreview();
+  if (!preview) return null;
+
   const { days, lostManualEditCount } = preview;
   return (
     <>

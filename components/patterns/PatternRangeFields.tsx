@@ -1,48 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
-import { DateTimePrompt } from '@/components/forms/DateTimeChip';
-import { Field, ListRow, RowGroup, SegmentedControl } from '@/components/ui';
+import { DateTimeRow } from '@/components/forms/DateTimeRow';
+import { Field, RowGroup, SegmentedControl } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
-import { useFormatter } from '@/hooks/useFormatter';
-import type { LocalDate } from '@/lib/domain/rows';
 import { findRangeError, moveStartDate, type PatternDraft } from '@/lib/forms/patternDraft';
-
-interface DateRowProps {
-  label: string;
-  value: LocalDate;
-  onChange: (date: LocalDate) => void;
-}
-
-function DateRow({ label, value, onChange }: DateRowProps): ReactElement {
-  const { formatDate } = useFormatter();
-  const [isOpen, setIsOpen] = useState(false);
-
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
-  return (
-    <>
-      <ListRow
-        title={label}
-        value={formatDate(value, 'weekdayDayMonthYear')}
-        onPress={openPicker}
-      />
-      {isOpen && (
-        <DateTimePrompt
-          mode="date"
-          label={label}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
 
 interface PatternRangeFieldsProps {
   draft: PatternDraft;
@@ -53,7 +15,7 @@ interface PatternRangeFieldsProps {
 export function PatternRangeFields({ draft, onChange }: PatternRangeFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { range, keepManualEdits } = draft;
-  const error = findRangeError(range);
+  const error = findRangeError(draft);
   return (
     <>
       <Field
@@ -62,12 +24,16 @@ export function PatternRangeFields({ draft, onChange }: PatternRangeFieldsProps)
         }
       >
         <RowGroup>
-          <DateRow
+          <DateTimeRow
+            mode="date"
+            dateStyle="weekdayDayMonthYear"
             label={t('common.starts')}
             value={range.from}
             onChange={(from) => onChange(moveStartDate(draft, from))}
           />
-          <DateRow
+          <DateTimeRow
+            mode="date"
+            dateStyle="weekdayDayMonthYear"
             label={t('common.ends')}
             value={range.to}
             onChange={(to) => onChange({ ...draft, range: { ...range, to } })}

@@ -29,6 +29,7 @@ export const TemplatePicker = memo(function TemplatePicker({
     <ScrollView
       ref={scroller}
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
     >

@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptySection } from '@/components/feedback/EmptySection';
 import { Column, IconButton, Row, SectionTitle } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -11,7 +12,6 @@ import { useToday } from '@/hooks/useNow';
 import { addMonths } from '@/lib/domain/dates';
 import { summarizeHours } from '@/lib/domain/queries/hours';
 
-import { EmptySection } from './EmptySection';
 import { HoursCard } from './HoursCard';
 
 export function HoursSection(): ReactElement {

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { type Control, useController, type UseFormReturn, useWatch } from 'react-hook-form';
+import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -23,14 +23,14 @@ import { suggestShiftCode } from '@/lib/forms/suggestShiftCode';
 
 interface CodeRowProps {
   control: Control<ShiftTypeValues>;
+  colour: ShiftType['colour'];
   otherTypes: readonly ShiftType[];
   onEdit: () => void;
 }
 
-function CodeRow({ control, otherTypes, onEdit }: CodeRowProps): ReactElement {
+function CodeRow({ control, colour, otherTypes, onEdit }: CodeRowProps): ReactElement {
   const { t } = useTranslation();
   const borderColor = usePalette().tints.danger.foreground;
-  const colour = useWatch({ control, name: 'colour' });
   const { field, fieldState } = useController({ control, name: 'code' });
   const { ref, value, onChange } = field;
   const code = value.trim();
@@ -71,26 +71,28 @@ function CodeRow({ control, otherTypes, onEdit }: CodeRowProps): ReactElement {
 }
 
 interface ShiftAppearanceFieldsProps {
-  form: UseFormReturn<ShiftTypeValues>;
+  control: Control<ShiftTypeValues>;
+  values: ShiftTypeValues;
   otherTypes: readonly ShiftType[];
   isNew: boolean;
+  onChange: (changes: Partial<ShiftTypeValues>) => void;
 }
 
 /** The name, code and colour. A new type's code follows its name until the user types one. */
 export function ShiftAppearanceFields({
-  form: { control, setValue, clearErrors },
+  control,
+  values,
   otherTypes,
   isNew,
+  onChange,
 }: ShiftAppearanceFieldsProps): ReactElement {
   const { t } = useTranslation();
   const [isCodeSuggested, setIsCodeSuggested] = useState(isNew);
-  const { field: colour } = useController({ control, name: 'colour' });
 
   function updateSuggestedCode(name: string): void {
     if (!isCodeSuggested) return;
     const usedCodes = otherTypes.map(({ code }) => code);
-    setValue('code', suggestShiftCode(name, usedCodes));
-    clearErrors('code');
+    onChange({ code: suggestShiftCode(name, usedCodes) });
   }
 
   return (
@@ -108,11 +110,12 @@ export function ShiftAppearanceFields({
       <Card>
         <CodeRow
           control={control}
+          colour={values.colour}
           otherTypes={otherTypes}
           onEdit={() => setIsCodeSuggested(false)}
         />
         <Divider />
-        <ColourPicker value={colour.value} onChange={colour.onChange} />
+        <ColourPicker value={values.colour} onChange={(colour) => onChange({ colour })} />
       </Card>
     </>
   );

@@ -1,110 +1,52 @@
 import type { ReactElement } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateTimeChip } from '@/components/forms/DateTimeChip';
-import { Divider, FieldError, ListRow, RowGroup, SwitchRow } from '@/components/ui';
-import { useFormatter } from '@/hooks/useFormatter';
-import { endsOnNextDate } from '@/lib/domain/dates';
-import { getScheduledMinutes } from '@/lib/domain/queries/shiftLength';
-import type { ShiftPeriod } from '@/lib/domain/rules/shifts';
+import { PeriodRows } from '@/components/forms/PeriodRows';
+import { Field, RowGroup, SwitchRow } from '@/components/ui';
 import { type ShiftTypeValues, suggestSecondPeriod } from '@/lib/forms/shiftTypeForm';
 
-interface PeriodRowsProps {
-  startLabel: string;
-  endLabel: string;
-  period: ShiftPeriod;
-  onChange: (period: ShiftPeriod) => void;
+interface ShiftTimeFieldsProps {
+  values: ShiftTypeValues;
+  error?: string;
+  onChange: (changes: Partial<ShiftTypeValues>) => void;
 }
 
-function PeriodRows({ startLabel, endLabel, period, onChange }: PeriodRowsProps): ReactElement {
+export function ShiftTimeFields({ values, error, onChange }: ShiftTimeFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const duration = useFormatter().formatDuration(getScheduledMinutes([period]));
-  const isOvernight = endsOnNextDate(period.start, period.end);
+  const { isDayOff, firstPeriod, secondPeriod } = values;
   return (
-    <>
-      <ListRow
-        title={startLabel}
-        trailing={
-          <DateTimeChip
-            mode="time"
-            label={startLabel}
-            value={period.start}
-            onChange={(start) => onChange({ ...period, start })}
-          />
-        }
-      />
-      <Divider />
-      <ListRow
-        title={endLabel}
-        subtitle={t(isOvernight ? 'shifts.editor.overnightLength' : 'shifts.editor.length', {
-          duration,
-        })}
-        trailing={
-          <DateTimeChip
-            mode="time"
-            label={endLabel}
-            value={period.end}
-            onChange={(end) => onChange({ ...period, end })}
-          />
-        }
-      />
-    </>
-  );
-}
-
-export function ShiftTimeFields({
-  form: { control, setValue, trigger },
-}: {
-  form: UseFormReturn<ShiftTypeValues>;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { field: isDayOff } = useController({ control, name: 'isDayOff' });
-  const { field: firstPeriod } = useController({ control, name: 'firstPeriod' });
-  const { field: secondPeriod, fieldState } = useController({ control, name: 'secondPeriod' });
-  const hasTimes = !isDayOff.value;
-
-  function changePeriod(name: 'firstPeriod' | 'secondPeriod', period: ShiftPeriod | null): void {
-    setValue(name, period, { shouldDirty: true });
-    void trigger('secondPeriod');
-  }
-
-  return (
-    <>
+    <Field error={error}>
       <RowGroup>
         <SwitchRow
           title={t('shifts.dayOff')}
           subtitle={t('shifts.editor.dayOffHint')}
-          value={isDayOff.value}
-          onChange={isDayOff.onChange}
+          value={isDayOff}
+          onChange={(value) => onChange({ isDayOff: value })}
         />
-        {hasTimes && (
+        {!isDayOff && (
           <PeriodRows
-            startLabel={t('common.starts')}
-            endLabel={t('common.ends')}
-            period={firstPeriod.value}
-            onChange={(period) => changePeriod('firstPeriod', period)}
+            period={firstPeriod}
+            onChange={(period) => onChange({ firstPeriod: period })}
           />
         )}
-        {hasTimes && (
+        {!isDayOff && (
           <SwitchRow
             title={t('shifts.editor.splitShift')}
-            value={secondPeriod.value !== null}
+            value={secondPeriod !== null}
             onChange={(isSplit) =>
-              changePeriod('secondPeriod', isSplit ? suggestSecondPeriod(firstPeriod.value) : null)
+              onChange({ secondPeriod: isSplit ? suggestSecondPeriod(firstPeriod) : null })
             }
           />
         )}
-        {hasTimes && secondPeriod.value && (
+        {!isDayOff && secondPeriod && (
           <PeriodRows
             startLabel={t('shifts.editor.secondStart')}
             endLabel={t('shifts.editor.secondEnd')}
-            period={secondPeriod.value}
-            onChange={(period) => changePeriod('secondPeriod', period)}
+            period={secondPeriod}
+            onChange={(period) => onChange({ secondPeriod: period })}
           />
         )}
       </RowGroup>
-      {hasTimes && <FieldError message={fieldState.error?.message} />}
-    </>
+    </Field>
   );
 }

@@ -1,17 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactElement, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteButton } from '@/components/forms/DeleteButton';
 import { EditorScreen } from '@/components/forms/EditorScreen';
-import { Button, Notice } from '@/components/ui';
-import { LIMITS } from '@/constants/limits';
+import { Notice } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
-import { useServices } from '@/contexts/ServicesContext';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useEditorExit } from '@/hooks/useEditorExit';
+import { useFormValues } from '@/hooks/useFormValues';
+import { useNewId } from '@/hooks/useNewId';
 import { useSaveEdits } from '@/hooks/useSaveEdits';
 import { deleteShiftType } from '@/lib/domain/commands/shiftTypes';
 import type { Draft } from '@/lib/domain/edits';
@@ -34,35 +34,32 @@ import { TravelAndSleepFields } from './TravelAndSleepFields';
 export function ShiftTypeEditor({ savedType }: { savedType?: ShiftType }): ReactElement {
   const { t } = useTranslation();
   const view = useHouseholdView();
-  const { adapters } = useServices();
   const saveEdits = useSaveEdits();
   const { askConfirmation } = useDialogs();
-  const [id] = useState(() => savedType?.id ?? adapters.generateId());
+  const newId = useNewId();
+  const id = savedType?.id ?? newId;
   const otherTypes = listOwnShiftTypes(view).filter((shiftType) => shiftType.id !== id);
 
   const form = useForm({
     resolver: zodResolver(createShiftTypeSchema(t)),
     defaultValues: savedType ? toShiftTypeValues(savedType) : createShiftTypeValues(otherTypes),
   });
-  const { control, formState } = form;
-  const exitEditor = useEditorExit(formState.isDirty);
-  const editedType = useWatch({ control, compute: toRow });
-  const changedDayCount = countChangedDays(view, editedType);
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const [values, changeValues] = useFormValues(form, 'secondPeriod');
+  const exitEditor = useEditorExit(isDirty);
+  const changedDayCount = countChangedDays(view, toRow(values));
 
-  function toRow(values: ShiftTypeValues): Draft<ShiftType> {
+  function toRow(rowValues: ShiftTypeValues): Draft<ShiftType> {
     const owner = { householdId: view.household.id, ownerId: view.user.id };
-    return { id, ...owner, ...toShiftTypeFields(values) };
+    return { id, ...owner, ...toShiftTypeFields(rowValues) };
   }
 
-  async function saveShiftType(values: ShiftTypeValues): Promise<void> {
-    if (otherTypes.length >= LIMITS.shiftTypeCount) {
-      adapters.showToast({ text: t('shifts.errors.limit', { count: LIMITS.shiftTypeCount }) });
-      return;
-    }
-    if (await saveEdits([{ entity: 'shiftType', op: 'upsert', row: toRow(values) }])) exitEditor();
+  async function saveValues(validValues: ShiftTypeValues): Promise<void> {
+    const row = toRow(validValues);
+    if (await saveEdits([{ entity: 'shiftType', op: 'upsert', row }])) exitEditor();
   }
 
-  async function confirmDeletion({ name }: ShiftType): Promise<void> {
+  async function deleteSavedType({ name }: ShiftType): Promise<void> {
     const isConfirmed = await askConfirmation({
       title: t('shifts.deletion.title', { name }),
       message: describeShiftTypeDeletion(t, getShiftTypeUsage(view, id)),
@@ -77,8 +74,8 @@ export function ShiftTypeEditor({ savedType }: { savedType?: ShiftType }): React
   return (
     <EditorScreen
       title={t(savedType ? 'shifts.editor.editTitle' : 'shifts.editor.newTitle')}
-      onSave={form.handleSubmit(saveShiftType)}
-      isSaving={formState.isSubmitting}
+      onSave={form.handleSubmit(saveValues)}
+      isSaving={isSubmitting}
       footer={
         changedDayCount > 0 && (
           <Notice
@@ -88,15 +85,23 @@ export function ShiftTypeEditor({ savedType }: { savedType?: ShiftType }): React
         )
       }
     >
-      <ShiftAppearanceFields form={form} otherTypes={otherTypes} isNew={!savedType} />
-      <ShiftTimeFields form={form} />
-      {!editedType.isDayOff && <TravelAndSleepFields control={control} shiftType={editedType} />}
+      <ShiftAppearanceFields
+        control={form.control}
+        values={values}
+        otherTypes={otherTypes}
+        isNew={!savedType}
+        onChange={changeValues}
+      />
+      <ShiftTimeFields
+        values={values}
+        error={errors.secondPeriod?.message}
+        onChange={changeValues}
+      />
+      {!values.isDayOff && <TravelAndSleepFields values={values} onChange={changeValues} />}
       {savedType && (
-        <Button
-          variant="danger"
-          icon={Trash2}
+        <DeleteButton
           label={t('shifts.deletion.action')}
-          onPress={() => confirmDeletion(savedType)}
+          onDelete={() => deleteSavedType(savedType)}
         />
       )}
     </EditorScreen>

@@ -3,13 +3,13 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptySection } from '@/components/feedback/EmptySection';
 import { ShiftTile } from '@/components/schedule/ShiftChip';
 import { ListRow, RowGroup } from '@/components/ui';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { ShiftType } from '@/lib/domain/rows';
 import { describeShiftType } from '@/lib/formatting/describeShiftType';
 
-import { EmptySection } from './EmptySection';
 import { NewItemTitle } from './NewItemTitle';
 
 export function ShiftTypeSection({

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { EmptySection } from '@/components/feedback/EmptySection';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { PatternCard } from '@/components/patterns/PatternCard';
 import {
@@ -22,7 +23,6 @@ import { summarizeHours } from '@/lib/domain/queries/hours';
 import { listOwnPatterns } from '@/lib/domain/queries/patterns';
 import { listOwnShiftTypes } from '@/lib/domain/queries/shiftTypes';
 
-import { EmptySection } from './EmptySection';
 import { HoursSection } from './HoursSection';
 import { NewItemTitle } from './NewItemTitle';
 import { ShiftTypeSection } from './ShiftTypeSection';

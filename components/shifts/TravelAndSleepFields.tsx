@@ -2,7 +2,6 @@ import Bed from 'lucide-react-native/icons/bed';
 import Car from 'lucide-react-native/icons/car';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
-import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, type Option, RowGroup, SelectRow } from '@/components/ui';
@@ -10,28 +9,25 @@ import { LIMITS } from '@/constants/limits';
 import { useFormatter } from '@/hooks/useFormatter';
 import { NIGHT_SLEEP_MINUTES } from '@/lib/domain/commands/presets';
 import { endsOnNextDate } from '@/lib/domain/dates';
-import { listShiftPeriods } from '@/lib/domain/rules/shifts';
-import type { ShiftTypeFields, ShiftTypeValues } from '@/lib/forms/shiftTypeForm';
+import type { ShiftTypeValues } from '@/lib/forms/shiftTypeForm';
 
 const TRAVEL_MINUTES = [0, 5, 10, 15, 20, 30, 45, 60, 90, 120, LIMITS.travelMinutes];
 const SLEEP_MINUTES = [0, 120, 180, 240, 300, 360, 420, 480, 540, 600, LIMITS.sleepMinutes];
 
 interface TravelAndSleepFieldsProps {
-  control: Control<ShiftTypeValues>;
-  shiftType: ShiftTypeFields;
+  values: ShiftTypeValues;
+  onChange: (changes: Partial<ShiftTypeValues>) => void;
 }
 
 export function TravelAndSleepFields({
-  control,
-  shiftType,
+  values,
+  onChange,
 }: TravelAndSleepFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
-  const { field: travel } = useController({ control, name: 'travelMinutes' });
-  const { field: sleep } = useController({ control, name: 'sleepMinutes' });
-  const isOvernight = listShiftPeriods(shiftType).some(({ start, end }) =>
-    endsOnNextDate(start, end),
-  );
+  const { travelMinutes, sleepMinutes } = values;
+  const lastPeriod = values.secondPeriod ?? values.firstPeriod;
+  const isOvernight = endsOnNextDate(lastPeriod.start, lastPeriod.end);
 
   function listOptions(minuteCounts: readonly number[], currentValue: number): Option<number>[] {
     return Array.from(new Set([...minuteCounts, currentValue]))
@@ -44,7 +40,7 @@ export function TravelAndSleepFields({
 
   return (
     <>
-      {isOvernight && sleep.value === 0 && (
+      {isOvernight && sleepMinutes === 0 && (
         <Notice
           icon={Moon}
           tint="violet"
@@ -52,7 +48,7 @@ export function TravelAndSleepFields({
           action={
             <Button
               label={t('shifts.editor.addSleep', { duration: formatDuration(NIGHT_SLEEP_MINUTES) })}
-              onPress={() => sleep.onChange(NIGHT_SLEEP_MINUTES)}
+              onPress={() => onChange({ sleepMinutes: NIGHT_SLEEP_MINUTES })}
             />
           }
         />
@@ -62,17 +58,17 @@ export function TravelAndSleepFields({
           icon={Car}
           title={t('shifts.editor.travel')}
           subtitle={t('shifts.editor.travelHint')}
-          options={listOptions(TRAVEL_MINUTES, travel.value)}
-          value={travel.value}
-          onChange={travel.onChange}
+          options={listOptions(TRAVEL_MINUTES, travelMinutes)}
+          value={travelMinutes}
+          onChange={(value) => onChange({ travelMinutes: value })}
         />
         <SelectRow
           icon={Bed}
           title={t('shifts.editor.sleep')}
           subtitle={t('shifts.editor.sleepHint')}
-          options={listOptions(SLEEP_MINUTES, sleep.value)}
-          value={sleep.value}
-          onChange={sleep.onChange}
+          options={listOptions(SLEEP_MINUTES, sleepMinutes)}
+          value={sleepMinutes}
+          onChange={(value) => onChange({ sleepMinutes: value })}
         />
       </RowGroup>
     </>

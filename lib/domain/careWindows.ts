@@ -1,6 +1,4 @@
 /** What care needs and caregiver windows have in common. */
-import { LIMITS } from '@/constants/limits';
-
 import { type Draft, TABLE_NAME_BY_ENTITY } from './edits';
 import type { HouseholdView } from './householdView';
 import type { CaregiverWindow, CareNeed, LocalDate } from './rows';
@@ -8,11 +6,6 @@ import type { CaregiverWindow, CareNeed, LocalDate } from './rows';
 export type CareWindow = CareNeed | CaregiverWindow;
 export type WindowEntity = 'careNeed' | 'caregiverWindow';
 export type WindowFields = Omit<Draft<CareNeed>, 'id' | 'householdId' | 'label'>;
-
-export const WINDOW_COUNT_LIMITS = {
-  careNeed: LIMITS.careNeedCount,
-  caregiverWindow: LIMITS.caregiverWindowCount,
-};
 
 export function getWindowEntity(window: CareWindow): WindowEntity {
   return 'label' in window ? 'careNeed' : 'caregiverWindow';
@@ -33,8 +26,4 @@ export function findWindow(
 /** Returns the date of a window that applies on one date only, or null. */
 export function getSingleDate({ startDate, endDate }: WindowFields): LocalDate | null {
   return startDate === endDate ? startDate : null;
-}
-
-export function isWindowLimitReached(view: HouseholdView, entity: WindowEntity): boolean {
-  return view[TABLE_NAME_BY_ENTITY[entity]].size >= WINDOW_COUNT_LIMITS[entity];
 }

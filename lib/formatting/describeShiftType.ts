@@ -41,5 +41,7 @@ export function describeShiftType(
     details.push(t('shifts.summary.sleep', { duration: formatDuration(sleepMinutes) }));
   }
   if (details.length === 0) details.push(formatDuration(getScheduledMinutes(periods)));
-  return [describeShiftPeriods(t, formatter, periods), ...details].join(' · ');
+  // No-break spaces keep each detail on one line.
+  const unbrokenDetails = details.map((detail) => detail.replaceAll(' ', '\u00a0'));
+  return [describeShiftPeriods(t, formatter, periods), ...unbrokenDetails].join(' · ');
 }

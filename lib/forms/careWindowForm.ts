@@ -10,6 +10,7 @@ import {
   type WindowFields,
 } from '@/lib/domain/careWindows';
 import { createOneDayWindow } from '@/lib/domain/commands/care';
+import { createRange, DAYS_PER_WEEK, getWeekday, listDates } from '@/lib/domain/dates';
 import type { LocalDate } from '@/lib/domain/rows';
 
 import { createTextSchema } from './textSchema';
@@ -17,7 +18,6 @@ import { createTextSchema } from './textSchema';
 const WORKING_WEEK = [1, 2, 3, 4, 5];
 
 export const STARTING_POINT_KEYS = ['beforeSchool', 'afterSchool', 'overnight', 'weekend'] as const;
-export type StartingPoint = (typeof STARTING_POINT_KEYS)[number];
 
 export const STARTING_POINTS = {
   beforeSchool: { weekdays: WORKING_WEEK, start: '07:00', end: '09:00' },
@@ -42,6 +42,17 @@ export function createWindowNameSchema(t: TFunction, entity: WindowEntity): z.Zo
   });
 }
 
+function findDateLimitError(t: TFunction, values: CareWindowValues): string | null {
+  const { recurrence, weekdays, startDate, endDate } = values;
+  if (recurrence === 'once' || startDate === null || endDate === null) return null;
+  if (endDate < startDate) return t('care.editor.datesReversed');
+  const hasDate = listDates(createRange(startDate, DAYS_PER_WEEK)).some(
+    (date) => date <= endDate && weekdays.includes(getWeekday(date)),
+  );
+  // An empty `weekdays` has its own error.
+  return hasDate || weekdays.length === 0 ? null : t('care.editor.noWeekdayInDates');
+}
+
 export function createCareWindowSchema(
   t: TFunction,
   entity: WindowEntity,
@@ -63,14 +74,10 @@ export function createCareWindowSchema(
       path: ['weekdays'],
       message: t('care.editor.weekdaysRequired'),
     })
-    .refine(
-      ({ recurrence, startDate, endDate }) =>
-        recurrence === 'once' || !startDate || !endDate || startDate <= endDate,
-      {
-        path: ['endDate'],
-        message: t('care.editor.datesReversed'),
-      },
-    );
+    .superRefine((values, context) => {
+      const message = findDateLimitError(t, values);
+      if (message) context.addIssue({ code: 'custom', path: ['endDate'], message });
+    });
 }
 
 export function createCareWindowValues(today: LocalDate): CareWindowValues {

@@ -9,11 +9,18 @@ import {
   getStoredInterval,
   toEventTimes,
 } from '@/lib/domain/commands/eventFields';
-import { MAX_DAYS_BY_FREQUENCY } from '@/lib/domain/commands/eventLimits';
-import { addDays, DAY_MS } from '@/lib/domain/dates';
+import { canEditEvent } from '@/lib/domain/commands/events';
+import { addDays, DAY_MS, DAYS_PER_WEEK } from '@/lib/domain/dates';
+import { getPartner, type HouseholdView } from '@/lib/domain/householdView';
 import { getDuration, type Interval, isEmpty } from '@/lib/domain/intervals';
+import type { Occurrence } from '@/lib/domain/rules/occurrences';
+import { SHARED_OWNER_ID } from '@/lib/domain/rules/participants';
+import { getRangeInterval } from '@/lib/domain/zones';
 
 import { createTextSchema } from './textSchema';
+
+const MAX_DAYS_BY_FREQUENCY = { daily: 1, weekly: DAYS_PER_WEEK, monthly: 28 };
+const SUPPORTED_INSTANTS = getRangeInterval({ from: LIMITS.minDate, to: LIMITS.maxDate }, 'UTC');
 
 type Repeat = EventFields['repeat'];
 type Period = EventTimes & Pick<EventFields, 'allDay'>;
@@ -25,13 +32,27 @@ export interface EventValues extends Pick<EventFields, 'title' | 'note'> {
   settings: EventSettings;
 }
 
-export interface EventErrors {
+interface EventErrors {
   times?: string;
   repeat?: string;
 }
 
 export function toEventValues({ title, note, ...settings }: EventFields): EventValues {
   return { title, note, settings };
+}
+
+/** The partner may become the owner of a shared event while the editor is open. */
+export function canStillEdit(view: HouseholdView, { event }: Occurrence): boolean {
+  return canEditEvent(view, view.events.get(event.id) ?? event);
+}
+
+/** The partner may leave the household while the editor is open. */
+export function removeFormerPartner(view: HouseholdView, settings: EventSettings): EventSettings {
+  if (getPartner(view)) return settings;
+  const requires = settings.requires === 'partner' ? 'none' : settings.requires;
+  const ownerId = settings.ownerId === SHARED_OWNER_ID ? SHARED_OWNER_ID : view.user.id;
+  const isUnchanged = requires === settings.requires && ownerId === settings.ownerId;
+  return isUnchanged ? settings : { ...settings, requires, ownerId };
 }
 
 /** Lengths are measured on the clock, so a clock change neither stretches nor shortens them. */
@@ -59,14 +80,18 @@ export function switchAllDay(period: Period, allDay: boolean): Pick<Period, 'all
 }
 
 function findTimesError(t: TFunction, period: Period, timeZone: string): string | undefined {
-  if (isEmpty(getStoredInterval(period, timeZone))) {
+  const clockInterval = getClockInterval(period);
+  if (isEmpty(clockInterval)) {
     return t(period.allDay ? 'events.errors.lastDayBeforeFirst' : 'events.errors.endBeforeStart');
   }
-  if (period.endDate > LIMITS.maxDate) {
-    return t('events.errors.tooLate', { year: LIMITS.maxDate.slice(0, 4) });
+  const interval = getStoredInterval(period, timeZone);
+  if (isEmpty(interval)) return t('events.errors.skippedTime');
+  if (interval.start < SUPPORTED_INSTANTS.start) return t('events.errors.tooEarly');
+  if (interval.end > SUPPORTED_INSTANTS.end || period.endDate > LIMITS.maxDate) {
+    return t('events.errors.tooLate');
   }
-  const maxDays = MAX_DAYS_BY_FREQUENCY.none;
-  const isTooLong = getDuration(getClockInterval(period)) > maxDays * DAY_MS;
+  const maxDays = LIMITS.eventDurationDays;
+  const isTooLong = getDuration(clockInterval) > maxDays * DAY_MS;
   return isTooLong ? t('events.errors.tooLong', { days: maxDays }) : undefined;
 }
 
@@ -112,7 +137,7 @@ export function createEventSchema(t: TFunction): z.ZodType<EventValues, EventVal
       maxLength: LIMITS.titleLength,
       requiredMessage: t('events.errors.titleRequired'),
     }),
-    note: createTextSchema(t, { maxLength: LIMITS.noteLength }),
+    note: createTextSchema(t, { maxLength: LIMITS.noteLength, isMultiline: true }),
     settings: z.custom<EventSettings>(),
   });
 }

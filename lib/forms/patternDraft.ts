@@ -9,6 +9,8 @@ export type Steps = Pattern['steps'];
 /** The shift type of a step, or null for "off". */
 export type StepType = Draft<ShiftType> | null;
 
+type RangeErrorName = 'endBeforeStart' | 'cycleTooEarly' | 'rangeTooLong';
+
 /** A saved pattern or a preset, from which a sequence can start. */
 export interface PatternTemplate {
   id: string;
@@ -77,11 +79,14 @@ export function moveStartDate(draft: PatternDraft, from: LocalDate): PatternDraf
   };
 }
 
-export function findRangeError({ from, to }: DateRange): 'endBeforeStart' | 'rangeTooLong' | null {
+export function findRangeError({ range, startStep }: PatternDraft): RangeErrorName | null {
+  const { from, to } = range;
   if (to < from) return 'endBeforeStart';
+  // The pattern stores the date of step 0.
+  if (addDays(from, -startStep) < LIMITS.minDate) return 'cycleTooEarly';
   return countDaysBetween(from, to) > LIMITS.patternRangeDays ? 'rangeTooLong' : null;
 }
 
-export function isApplicable({ steps, range }: PatternDraft): boolean {
-  return steps.length > 0 && findRangeError(range) === null;
+export function isApplicable(draft: PatternDraft): boolean {
+  return draft.steps.length > 0 && findRangeError(draft) === null;
 }

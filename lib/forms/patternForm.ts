@@ -76,18 +76,3 @@ export function toPatternApplication(
   );
   return { pattern: { ...identity, steps }, newShiftTypes, range, startStep, keepManualEdits };
 }
-
-export function findCountLimitError(
-  t: TFunction,
-  view: HouseholdView,
-  { pattern, newShiftTypes = [] }: PatternApplication,
-): string | undefined {
-  const otherPatterns = listOwnPatterns(view).filter(({ id }) => id !== pattern.id);
-  if (otherPatterns.length >= LIMITS.patternCount) {
-    return t('patterns.errors.limit', { count: LIMITS.patternCount });
-  }
-  if (listOwnShiftTypes(view).length + newShiftTypes.length > LIMITS.shiftTypeCount) {
-    return t('shifts.errors.limit', { count: LIMITS.shiftTypeCount });
-  }
-  return undefined;
-}

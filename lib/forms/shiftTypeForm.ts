@@ -23,7 +23,7 @@ export interface ShiftTypeValues extends Pick<
   secondPeriod: ShiftPeriod | null;
 }
 
-export type ShiftTypeFields = Omit<Draft<ShiftType>, 'id' | 'householdId' | 'ownerId'>;
+type ShiftTypeFields = Omit<Draft<ShiftType>, 'id' | 'householdId' | 'ownerId'>;
 
 function findSecondPeriodError(t: TFunction, values: ShiftTypeValues): string | null {
   const { isDayOff, firstPeriod, secondPeriod } = values;

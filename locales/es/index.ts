@@ -6,6 +6,7 @@ import common from './common.json';
 import conflicts from './conflicts.json';
 import day from './day.json';
 import events from './events.json';
+import limits from './limits.json';
 import notifications from './notifications.json';
 import onboarding from './onboarding.json';
 import patterns from './patterns.json';
@@ -23,6 +24,7 @@ export const es = {
   conflicts,
   day,
   events,
+  limits,
   notifications,
   onboarding,
   patterns,

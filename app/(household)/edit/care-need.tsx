@@ -5,6 +5,8 @@ import { z } from 'zod';
 
 import { CareWindowEditor } from '@/components/care/CareWindowEditor';
 import { NotFoundScreen } from '@/components/feedback/NotFoundScreen';
+import { useHouseholdView } from '@/contexts/HouseholdViewContext';
+import { useOpenedRow } from '@/hooks/useOpenedRow';
 import { STARTING_POINT_KEYS, STARTING_POINTS } from '@/lib/forms/careWindowForm';
 import { dateSchema } from '@/lib/forms/dateSchema';
 
@@ -14,14 +16,16 @@ const paramsSchema = z
 
 export default function CareNeedRoute(): ReactElement {
   const { t } = useTranslation();
-  const params = paramsSchema.safeParse(useLocalSearchParams());
-  if (!params.success) return <NotFoundScreen />;
+  const { data: params } = paramsSchema.safeParse(useLocalSearchParams());
+  const { careNeeds } = useHouseholdView();
+  const careNeed = useOpenedRow(params?.id ? careNeeds.get(params.id) : undefined);
 
-  const { id, date, startingPoint } = params.data;
+  if (!params || (params.id !== undefined && !careNeed)) return <NotFoundScreen />;
+  const { date, startingPoint } = params;
   return (
     <CareWindowEditor
       entity="careNeed"
-      savedId={id}
+      savedWindow={careNeed}
       presetValues={{
         ...(date && { recurrence: 'once', date }),
         ...(startingPoint && {

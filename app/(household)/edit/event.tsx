@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { EventDetails } from '@/components/events/EventDetails';
 import { EventEditor } from '@/components/events/EventEditor';
 import { NotFoundScreen } from '@/components/feedback/NotFoundScreen';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { useOpenedRow } from '@/hooks/useOpenedRow';
 import { toEventFields } from '@/lib/domain/commands/eventFields';
 import { canEditEvent } from '@/lib/domain/commands/events';
 import { createPresetFields, eventParamsSchema, findOccurrence } from '@/lib/forms/eventParams';
@@ -15,8 +16,7 @@ export default function EventRoute(): ReactElement {
   const view = useHouseholdView();
   const { clock } = useServices().adapters;
   const occurrence = params?.id ? findOccurrence(view, params.id, params.occurrence) : undefined;
-  // Read once, so that the editor outlives the deletion of its row or a change of owner.
-  const [opened] = useState(occurrence);
+  const opened = useOpenedRow(occurrence);
 
   if (params && params.id === undefined) {
     return <EventEditor initialFields={createPresetFields(view, params, clock.now())} />;

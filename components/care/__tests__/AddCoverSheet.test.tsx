@@ -1,22 +1,30 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { ANA_LATE, buildCareNeed, buildShift, LUIS_LATE } from '@/dev/factories';
-import { pickDateTime, pressControl, renderApp } from '@/dev/screen-tests/renderApp';
+import {
+  ANA_LATE,
+  buildCaregiverWindow,
+  buildCareNeed,
+  buildShift,
+  LUIS_LATE,
+} from '@/dev/factories';
+import { pressTwice } from '@/dev/screen-tests/pressTwice';
+import { pickDateTime, pressControl, renderApp, waitForSync } from '@/dev/screen-tests/renderApp';
+import { typeText } from '@/dev/screen-tests/typeText';
 
 const DATE = '2027-03-03';
 
-async function openSheet() {
+async function openSheet(rows = {}) {
   const shiftTypes = [ANA_LATE, LUIS_LATE];
   const assignments = shiftTypes.map((shiftType) => buildShift(shiftType, DATE));
   const phone = await renderApp('/conflicts', {
-    rows: { shiftTypes, assignments, careNeeds: [buildCareNeed()] },
+    rows: { shiftTypes, assignments, careNeeds: [buildCareNeed()], ...rows },
   });
   await pressControl(/^Add cover/);
   return phone;
 }
 
 async function saveCover(name) {
-  fireEvent.changeText(screen.getByLabelText('Who will be there?'), name);
+  await typeText('Who will be there?', name);
   await pressControl('Save cover');
 }
 
@@ -45,4 +53,14 @@ test('cover without a name is refused', async () => {
   await saveCover(' ');
 
   expect(screen.getByText('Say who will be there')).toBeOnTheScreen();
+});
+
+test('undo removes the cover of a double tap on a recent name', async () => {
+  const grandma = buildCaregiverWindow({ weekdays: [2] });
+  const phone = await openSheet({ caregiverWindows: [grandma] });
+  await pressTwice('Cover with Grandma');
+
+  await waitForSync(phone.adapters.toasts.at(-1).action.onPress);
+
+  expect([...phone.getView().caregiverWindows.keys()]).toEqual([grandma.id]);
 });

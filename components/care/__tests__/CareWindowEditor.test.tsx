@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { LIMITS } from '@/constants/limits';
 import { ANA, buildCaregiverWindow, buildCareNeed, LUIS } from '@/dev/factories';
 import { pickDateTime, pressControl, renderApp, waitForSync } from '@/dev/screen-tests/renderApp';
+import { typeText } from '@/dev/screen-tests/typeText';
 import { excludeDate } from '@/lib/domain/commands/care';
 
 function listStoredNeeds({ server }) {
@@ -28,6 +29,15 @@ test('a starting point fills in the label, the weekdays and the times', async ()
   ]);
 });
 
+test('a starting point keeps a typed label', async () => {
+  await renderApp('/edit/care-need');
+  await typeText('Label', 'Twins');
+
+  await pressControl('Weekend');
+
+  expect(screen.getByLabelText('Label')).toHaveDisplayValue('Twins');
+});
+
 test('a care need without a label is refused', async () => {
   await renderApp('/edit/care-need');
 
@@ -48,7 +58,7 @@ test('a weekly care need without a weekday is refused', async () => {
 test('a need opened for a date applies on that date only', async () => {
   const phone = await renderApp('/edit/care-need?date=2027-03-06');
 
-  fireEvent.changeText(screen.getByLabelText('Label'), 'Sick day');
+  await typeText('Label', 'Sick day');
   await pressControl('Save');
 
   expect(listStoredNeeds(phone)).toMatchObject([
@@ -70,9 +80,16 @@ test('a last day before the first is refused', async () => {
   await openSavedNeed({ startDate: '2027-04-01' });
 
   await pickDateTime('Last day', '2027-03-01');
-  await pressControl('Save');
 
   expect(screen.getByText("The last day can't be before the first")).toBeOnTheScreen();
+});
+
+test('dates that include none of the weekdays are refused', async () => {
+  await openSavedNeed({ weekdays: [1], startDate: '2027-03-02' });
+
+  await pickDateTime('Last day', '2027-03-07');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^None of the days you picked/);
 });
 
 test('a care need can be paused', async () => {
@@ -95,11 +112,22 @@ test('a skipped date can be restored', async () => {
 
 test('saving keeps a date that the partner skipped while the editor was open', async () => {
   const { phone, careNeed } = await openSavedNeed();
+  await pickDateTime('Ends', '21:00');
 
   await waitForSync(() => phone.server.commitEdits(LUIS.id, excludeDate(careNeed, '2027-03-03')));
   await pressControl('Save');
 
   expect(listStoredNeeds(phone)).toMatchObject([{ excludedDates: ['2027-03-03'] }]);
+});
+
+test("saving without edits keeps the partner's edit", async () => {
+  const { phone, careNeed } = await openSavedNeed();
+  const edit = { entity: 'careNeed', op: 'upsert', row: { ...careNeed, end: '21:00' } };
+  await waitForSync(() => phone.server.commitEdits(LUIS.id, [edit]));
+
+  await pressControl('Save');
+
+  expect(listStoredNeeds(phone)).toMatchObject([{ end: '21:00' }]);
 });
 
 test('undo brings back a deleted care need', async () => {
@@ -136,7 +164,7 @@ test('a care need past the limit is refused with the limit', async () => {
 test('a new caregiver window can reuse a recent name', async () => {
   await renderApp('/edit/caregiver', { rows: { caregiverWindows: [buildCaregiverWindow()] } });
 
-  await pressControl('Grandma');
+  await pressControl('Cover with Grandma');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Grandma');
 });

@@ -74,14 +74,28 @@ test("a later occurrence's conflict names its date", async () => {
   expect(screen.getByText('Wed 17 Mar · 10:00–11:00 · Morning')).toBeOnTheScreen();
 });
 
-test('conflicts after the second are counted', async () => {
+describe('conflicts after the second', () => {
   const dates = ['2027-03-03', '2027-03-04', '2027-03-05'];
-  const assignments = dates.map((date) => buildShift(ANA_MORNING, date));
-  await startNewEvent({ rows: { shiftTypes: [ANA_MORNING], assignments } });
+  const rows = {
+    shiftTypes: [ANA_MORNING],
+    assignments: dates.map((date) => buildShift(ANA_MORNING, date)),
+  };
 
-  await selectOption('Repeat', 'Every day');
+  test('are counted', async () => {
+    await startNewEvent({ rows });
 
-  expect(screen.getByText('And 1 more conflict')).toBeOnTheScreen();
+    await pickDateTime('End date', '2027-03-05');
+
+    expect(screen.getByText('And 1 more conflict')).toBeOnTheScreen();
+  });
+
+  test('are counted over 60 days for a repeat without an end', async () => {
+    await startNewEvent({ rows });
+
+    await selectOption('Repeat', 'Every day');
+
+    expect(screen.getByText('And 1 more in its first 60 days')).toBeOnTheScreen();
+  });
 });
 
 test("the partner's event shows its conflict", async () => {

@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { ANA, buildEvent, LUIS, parseEventTimes } from '@/dev/factories';
+import { pressTwice } from '@/dev/screen-tests/pressTwice';
 import { pickDateTime, pressControl, waitForSync } from '@/dev/screen-tests/renderApp';
 import { typeText } from '@/dev/screen-tests/typeText';
 import type { TestPhone } from '@/dev/stand-ins/testPhone';
@@ -16,7 +17,7 @@ function saveAsPartner({ server }: TestPhone, row: CalendarEvent): Promise<void>
 }
 
 describe('a single event', () => {
-  test('is changed in place', async () => {
+  test('keeps its id when it is edited', async () => {
     const event = buildEvent();
     const phone = await openEvent(event);
     await typeText('Title', 'Hygienist');
@@ -32,6 +33,15 @@ describe('a single event', () => {
     await pressControl('Delete event');
 
     expect(listStoredEvents(phone)).toEqual([]);
+  });
+
+  test('is restored by Undo after a double tap on Delete', async () => {
+    const phone = await openEvent(buildEvent());
+    await pressTwice('Delete event');
+
+    await waitForSync(() => phone.adapters.toasts.at(-1)?.action?.onPress());
+
+    expect(listStoredEvents(phone)).toHaveLength(1);
   });
 
   test('is restored by Undo', async () => {

@@ -1,8 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { LIMITS } from '@/constants/limits';
 import { ANA, ANA_MORNING, ANA_NIGHT, buildEvent, buildPattern, buildShift } from '@/dev/factories';
-import { pickDateTime, pressControl, renderApp, waitForSync } from '@/dev/screen-tests/renderApp';
+import { pressTwice } from '@/dev/screen-tests/pressTwice';
+import { pickDateTime, pressControl, renderApp } from '@/dev/screen-tests/renderApp';
+import { typeText } from '@/dev/screen-tests/typeText';
 import { getShiftChip } from '@/lib/domain/queries/month';
 import { listOwnPatterns } from '@/lib/domain/queries/patterns';
 import { listOwnShiftTypes } from '@/lib/domain/queries/shiftTypes';
@@ -56,6 +58,14 @@ describe('a preset', () => {
     await pickDateTime('Starts', '2027-03-06');
 
     expect(screen.getByRole('radio', { name: 'Day 6, off' })).toBeChecked();
+  });
+
+  test('is saved once by a double tap', async () => {
+    const phone = await renderApp(`${NEW_PATH}?preset=kelly`);
+
+    await pressTwice('Save without applying');
+
+    expect(listOwnPatterns(phone.getView())).toHaveLength(1);
   });
 
   test('that is applied again saves no second pattern', async () => {
@@ -179,7 +189,7 @@ describe('a saved pattern', () => {
   test('is renamed without assigning a day', async () => {
     const phone = await openWard();
 
-    await waitForSync(() => fireEvent.changeText(screen.getByLabelText('Pattern name'), 'ICU'));
+    await typeText('Pattern name', 'ICU');
     await pressControl('Save without applying');
 
     expect(listOwnPatterns(phone.getView())).toMatchObject([{ id: WARD.id, name: 'ICU' }]);

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { LIMITS } from '@/constants/limits';
 import { ANA_MORNING, buildPattern, buildShift, buildShiftType, LUIS_LATE } from '@/dev/factories';
-import { pickDateTime, pressControl, renderApp, waitForSync } from '@/dev/screen-tests/renderApp';
+import { pickDateTime, pressControl, renderApp } from '@/dev/screen-tests/renderApp';
+import { typeText } from '@/dev/screen-tests/typeText';
 import { listOwnShiftTypes } from '@/lib/domain/queries/shiftTypes';
 
 const NEW_PATH = '/edit/shift-type';
@@ -12,10 +13,6 @@ const MORNING_IN_USE = {
   assignments: [buildShift(ANA_MORNING, '2027-03-03'), buildShift(ANA_MORNING, '2027-03-04')],
   patterns: [buildPattern({ name: 'Ward rotation', steps: [ANA_MORNING.id, null] })],
 };
-
-function typeText(label, text) {
-  return waitForSync(() => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 async function pickNightTimes() {
   await pickDateTime('Starts', '22:00');
@@ -32,6 +29,24 @@ test('saves a new type with its times and the suggested code', async () => {
   expect(listOwnShiftTypes(phone.getView())).toMatchObject([
     { name: 'Long night', code: 'LN', start: '22:00', end: '06:00', sleepMinutes: 0 },
   ]);
+});
+
+test('a suggested code replaces the error of a missing one', async () => {
+  await renderApp(NEW_PATH);
+  await pressControl('Save');
+
+  await typeText('Name', 'Night');
+
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
+test('closing with changed times asks first', async () => {
+  await renderApp(MORNING_PATH, { rows: { shiftTypes: [ANA_MORNING] } });
+  await pickDateTime('Ends', '16:00');
+
+  await pressControl('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('keeps a typed code when the name changes', async () => {
@@ -115,7 +130,7 @@ test('says how many days new times change', async () => {
 
   await pickDateTime('Ends', '16:00');
 
-  expect(screen.getByText('Saving changes 2 days in your calendar')).toBeOnTheScreen();
+  expect(screen.getByText('This will change 2 days in your calendar')).toBeOnTheScreen();
 });
 
 test('names the days and patterns that a deletion changes', async () => {

@@ -1,8 +1,14 @@
-import { buildView, parseInterval, TIME_ZONE } from '@/dev/factories';
+import { ANA, buildView, LUIS, parseInterval, TIME_ZONE } from '@/dev/factories';
 import { createEventFields } from '@/lib/domain/commands/eventFields';
 import { createI18n } from '@/lib/i18n';
 
-import { type EventSettings, findEventErrors, moveStart, switchAllDay } from '../eventForm';
+import {
+  type EventSettings,
+  findEventErrors,
+  moveStart,
+  removeFormerPartner,
+  switchAllDay,
+} from '../eventForm';
 
 const { t } = createI18n('en');
 
@@ -56,6 +62,18 @@ describe('switchAllDay', () => {
   });
 });
 
+describe('removeFormerPartner', () => {
+  const view = buildView({ members: [ANA] });
+
+  test("gives the former partner's event to the viewer", () => {
+    expect(removeFormerPartner(view, buildSettings({ ownerId: LUIS.id })).ownerId).toBe(ANA.id);
+  });
+
+  test('requires no one instead of the former partner', () => {
+    expect(removeFormerPartner(view, buildSettings({ requires: 'partner' })).requires).toBe('none');
+  });
+});
+
 describe('findEventErrors', () => {
   test.each<[string, Partial<EventSettings>]>([
     ['one all-day date', { allDay: true }],
@@ -74,7 +92,18 @@ describe('findEventErrors', () => {
     ['The end must be after the start', { endTime: '10:00' }],
     ['The last day can’t be before the first', { allDay: true, endDate: '2027-03-02' }],
     ['An event can last 366 days at most', { allDay: true, endDate: '2028-03-03' }],
-    ['The event must end by 2099', { startDate: '2099-12-31', endDate: '2100-01-01' }],
+    [
+      'The calendar does not go that far. Pick an earlier end.',
+      { startDate: '2099-12-31', endDate: '2100-01-01' },
+    ],
+    [
+      'The calendar does not go back that far. Pick a later start.',
+      { startDate: '2000-01-01', startTime: '00:30', endDate: '2000-01-01' },
+    ],
+    [
+      'The clocks go forward that night and skip this start time',
+      { startDate: '2027-03-28', startTime: '02:00', endDate: '2027-03-28', endTime: '03:00' },
+    ],
   ])('says "%s" of the times', (times, overrides) => {
     expect(findEventErrors(t, buildSettings(overrides), TIME_ZONE)).toEqual({ times });
   });

@@ -1,4 +1,10 @@
-import { changeSteps, createPatternDraft, moveStartDate, selectStartStep } from '../patternDraft';
+import {
+  changeSteps,
+  createPatternDraft,
+  findRangeError,
+  moveStartDate,
+  selectStartStep,
+} from '../patternDraft';
 
 const DRAFT = changeSteps(createPatternDraft('2027-03-01'), ['early', 'late', 'night', null]);
 
@@ -25,4 +31,13 @@ test.each([
 
 test('the cycle restarts when its start step is removed', () => {
   expect(changeSteps(selectStartStep(DRAFT, 3), ['early', 'late']).startStep).toBe(0);
+});
+
+test.each([
+  [1, null],
+  [2, 'cycleTooEarly'],
+])('step %i on the second supported date has the error %s', (startStep, expected) => {
+  const draft = selectStartStep(moveStartDate(DRAFT, '2000-01-02'), startStep);
+
+  expect(findRangeError(draft)).toBe(expected);
 });

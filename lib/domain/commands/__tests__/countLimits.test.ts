@@ -1,10 +1,10 @@
 import { LIMITS } from '@/constants/limits';
-import { buildEvent, buildView } from '@/dev/factories';
+import { buildEvent, buildShiftType, buildView, LUIS } from '@/dev/factories';
 
 import { createRange, listDates } from '../../dates';
 import type { Edit } from '../../edits';
 import type { CalendarEvent } from '../../rows';
-import { findExceededLimit } from '../eventLimits';
+import { findExceededLimit } from '../countLimits';
 
 const DAILY = { freq: 'daily', until: null } as const;
 
@@ -50,4 +50,13 @@ test('a series has a limit of excluded dates', () => {
   const edits = buildUpsert(buildEvent({ repeat: DAILY, excludedDates }));
 
   expect(findExceededLimit(buildView(), edits)).toBe('excludedDateCount');
+});
+
+test("the partner's shift types do not count toward the viewer's", () => {
+  const shiftTypes = Array.from({ length: LIMITS.shiftTypeCount }, () =>
+    buildShiftType({ ownerId: LUIS.id }),
+  );
+  const edits: Edit[] = [{ entity: 'shiftType', op: 'upsert', row: buildShiftType() }];
+
+  expect(findExceededLimit(buildView({ shiftTypes }), edits)).toBeUndefined();
 });

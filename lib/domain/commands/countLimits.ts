@@ -1,28 +1,31 @@
-/** The server's limits on events, so that an edit is refused before it is queued. */
+/** The server's limits on row counts, so that an edit is refused before it is queued. */
 import { LIMITS } from '@/constants/limits';
 
 import { applyEdits } from '../applyEdits';
-import { DAYS_PER_WEEK } from '../dates';
 import type { Edit } from '../edits';
 import type { HouseholdView } from '../householdView';
-import type { CalendarEvent } from '../rows';
+import { listOwnPatterns } from '../queries/patterns';
+import { listOwnShiftTypes } from '../queries/shiftTypes';
 
-const SHORTEST_MONTH_DAYS = 28;
+const LIMIT_NAMES = [
+  'shiftTypeCount',
+  'patternCount',
+  'careNeedCount',
+  'caregiverWindowCount',
+  'eventCount',
+  'repeatingEventCount',
+  'excludedDateCount',
+] as const;
 
-export const MAX_DAYS_BY_FREQUENCY: Record<CalendarEvent['repeat']['freq'], number> = {
-  none: LIMITS.eventDurationDays,
-  daily: 1,
-  weekly: DAYS_PER_WEEK,
-  monthly: SHORTEST_MONTH_DAYS,
-};
+export type CountLimitName = (typeof LIMIT_NAMES)[number];
 
-const LIMIT_NAMES = ['eventCount', 'repeatingEventCount', 'excludedDateCount'] as const;
-
-export type EventLimitName = (typeof LIMIT_NAMES)[number];
-
-function countUsage(view: HouseholdView): Record<EventLimitName, number> {
+function countUsage(view: HouseholdView): Record<CountLimitName, number> {
   const series = Array.from(view.events.values()).filter(({ repeat }) => repeat.freq !== 'none');
   return {
+    shiftTypeCount: listOwnShiftTypes(view).length,
+    patternCount: listOwnPatterns(view).length,
+    careNeedCount: view.careNeeds.size,
+    caregiverWindowCount: view.caregiverWindows.size,
     eventCount: view.events.size,
     repeatingEventCount: series.length,
     excludedDateCount: Math.max(0, ...series.map(({ excludedDates }) => excludedDates.length)),
@@ -33,7 +36,7 @@ function countUsage(view: HouseholdView): Record<EventLimitName, number> {
 export function findExceededLimit(
   view: HouseholdView,
   edits: readonly Edit[],
-): EventLimitName | undefined {
+): CountLimitName | undefined {
   const before = countUsage(view);
   const after = countUsage(applyEdits(view, edits));
   return LIMIT_NAMES.find((name) => after[name] > Math.max(LIMITS[name], before[name]));
