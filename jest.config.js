@@ -1,3 +1,6 @@
+// No result may depend on the device's zone, so the tests run in one far from UTC and from Madrid.
+process.env.TZ = 'Pacific/Chatham';
+
 const ESM_PACKAGES = [
   '(jest-)?react-native',
   '@react-native(-community)?',
