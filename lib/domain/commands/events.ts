@@ -81,9 +81,9 @@ export function deleteEvent(
   scope: EditScope = 'all',
 ): Edit[] {
   const { date } = occurrence;
+  requireEditRights(view, occurrence.event, occurrence.event.ownerId);
   const event = view.events.get(occurrence.event.id);
   if (!event) return [];
-  requireEditRights(view, event, event.ownerId);
   switch (resolveScope({ event, date }, scope)) {
     case 'one':
       return [
