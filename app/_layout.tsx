@@ -6,7 +6,6 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { DialogProvider } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useNavigationTheme } from '@/hooks/useNavigationTheme';
 
@@ -28,19 +27,18 @@ export default function RootLayout(): ReactElement | null {
   const hasHousehold = isSignedIn && session.user.householdId !== null;
   return (
     <ThemeProvider value={navigationTheme}>
-      <DialogProvider>
-        <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-          <Stack.Protected guard={hasHousehold}>
-            <Stack.Screen name="(household)" />
-          </Stack.Protected>
-          <Stack.Protected guard={isSignedIn && !hasHousehold}>
-            <Stack.Screen name="onboarding" />
-          </Stack.Protected>
-          <Stack.Protected guard={!isSignedIn}>
-            <Stack.Screen name="sign-in" />
-          </Stack.Protected>
-        </Stack>
-      </DialogProvider>
+      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+        <Stack.Protected guard={hasHousehold}>
+          <Stack.Screen name="(household)" />
+          <Stack.Screen name="+not-found" />
+        </Stack.Protected>
+        <Stack.Protected guard={isSignedIn && !hasHousehold}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
     </ThemeProvider>
   );
 }

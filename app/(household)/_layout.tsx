@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { FirstSyncScreen } from '@/components/feedback/FirstSyncScreen';
 import { NotificationTapHandler } from '@/components/notifications/NotificationTapHandler';
+import { DialogProvider } from '@/components/ui';
 import { HouseholdViewContext } from '@/contexts/HouseholdViewContext';
 import { useServices } from '@/contexts/ServicesContext';
 
@@ -24,12 +25,14 @@ export default function HouseholdLayout(): ReactElement {
 
   return (
     <HouseholdViewContext value={view}>
-      <Stack
-        screenOptions={({ route }) => ({
-          headerShown: false,
-          ...(route.name.startsWith('edit/') && EDITOR_OPTIONS),
-        })}
-      />
+      <DialogProvider>
+        <Stack
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            ...(route.name.startsWith('edit/') && EDITOR_OPTIONS),
+          })}
+        />
+      </DialogProvider>
       <NotificationTapHandler />
     </HouseholdViewContext>
   );

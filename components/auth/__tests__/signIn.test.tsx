@@ -19,6 +19,15 @@ async function renderCodeEntry(email = EMAIL) {
   return phone;
 }
 
+test.each(['/settings', '/unknown'])(
+  'while signed out, the link %s opens sign-in',
+  async (path) => {
+    await renderSignIn(path);
+
+    expect(screen.getByLabelText('E-mail')).toBeOnTheScreen();
+  },
+);
+
 describe('the e-mail form', () => {
   test.each([
     ['', 'Enter your e-mail address'],

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { ANA, buildHousehold } from '@/dev/factories';
-import { pressControl, renderApp } from '@/dev/screen-tests/renderApp';
+import { pressControl, renderApp, waitForSync } from '@/dev/screen-tests/renderApp';
 import { typeText } from '@/dev/screen-tests/typeText';
 
 async function renderWithUnsentChange() {
@@ -51,6 +51,15 @@ describe('signing out', () => {
     await pressControl('Sign out');
 
     expect(screen).toHavePathname('/sign-in');
+  });
+
+  test('closes an open dialog', async () => {
+    const { services } = await renderApp('/settings');
+    await pressControl('Leave household');
+
+    await waitForSync(() => services.account.signOut());
+
+    expect(screen.queryByText('Leave this household?')).toBeNull();
   });
 
   test('asks first when a change is unsent', async () => {
