@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '@/lib/api/describeError';
 import { playWarningHaptic } from '@/lib/haptics';
 
-interface Request {
+interface RequestTracker {
   isPending: boolean;
   /** Why the latest operation failed, in the user's words. */
   errorMessage?: string;
@@ -14,7 +14,7 @@ interface Request {
 }
 
 /** Tracks an operation that waits for the server. */
-export function useRequest(): Request {
+export function useRequest(): RequestTracker {
   const { t } = useTranslation();
   const [isPending, setIsPending] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();

@@ -6,14 +6,20 @@ import { Screen } from '@/components/ui';
 import type { ProfileValues } from '@/lib/forms/profileForm';
 
 import { ContinueButton } from './ContinueButton';
-import { StepHeader } from './StepHeader';
+import { StepBar } from './StepBar';
+import { StepQuestion } from './StepQuestion';
 
 export function CountryStep(): ReactElement {
   const { field, fieldState } = useController<ProfileValues>({ name: 'country' });
   return (
     <Screen
       isScrollable={false}
-      header={<StepHeader step="country" />}
+      header={
+        <>
+          <StepBar step="country" />
+          <StepQuestion step="country" />
+        </>
+      }
       footer={<ContinueButton fieldName="country" nextStep="/onboarding/household" />}
     >
       <CountryList

@@ -13,7 +13,8 @@ import { useRequest } from '@/hooks/useRequest';
 import type { ProfileValues } from '@/lib/forms/profileForm';
 
 import { ChoiceCard } from './ChoiceCard';
-import { StepHeader } from './StepHeader';
+import { StepBar } from './StepBar';
+import { StepQuestion } from './StepQuestion';
 
 export function HouseholdStep(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +29,8 @@ export function HouseholdStep(): ReactElement {
   }
 
   return (
-    <Screen header={<StepHeader step="household" />}>
+    <Screen header={<StepBar step="household" />}>
+      <StepQuestion step="household" />
       <CoupleIllustration member={{ displayName: displayName.trim(), colour }} partner={null} />
       <ChoiceCard
         icon={HousePlus}

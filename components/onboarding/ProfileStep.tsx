@@ -6,15 +6,17 @@ import { Screen } from '@/components/ui';
 import type { ProfileValues } from '@/lib/forms/profileForm';
 
 import { ContinueButton } from './ContinueButton';
-import { StepHeader } from './StepHeader';
+import { StepBar } from './StepBar';
+import { StepQuestion } from './StepQuestion';
 
 export function ProfileStep(): ReactElement {
   const { control } = useFormContext<ProfileValues>();
   return (
     <Screen
-      header={<StepHeader step="profile" />}
+      header={<StepBar step="profile" />}
       footer={<ContinueButton fieldName="displayName" nextStep="/onboarding/time-zone" />}
     >
+      <StepQuestion step="profile" />
       <ProfileFields control={control} />
     </Screen>
   );

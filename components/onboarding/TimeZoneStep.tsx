@@ -6,14 +6,20 @@ import { Screen } from '@/components/ui';
 import type { ProfileValues } from '@/lib/forms/profileForm';
 
 import { ContinueButton } from './ContinueButton';
-import { StepHeader } from './StepHeader';
+import { StepBar } from './StepBar';
+import { StepQuestion } from './StepQuestion';
 
 export function TimeZoneStep(): ReactElement {
   const { field } = useController<ProfileValues>({ name: 'timeZone' });
   return (
     <Screen
       isScrollable={false}
-      header={<StepHeader step="timeZone" />}
+      header={
+        <>
+          <StepBar step="timeZone" />
+          <StepQuestion step="timeZone" />
+        </>
+      }
       footer={<ContinueButton fieldName="timeZone" nextStep="/onboarding/country" />}
     >
       <TimeZoneList value={field.value} onChange={field.onChange} />

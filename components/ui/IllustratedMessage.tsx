@@ -65,11 +65,11 @@ export function IllustratedMessage({
   return (
     <Column gap="sm" style={styles.container}>
       <Illustration icon={icon} tint={tint} />
-      <Text role="heading" variant="cardTitle" isCentred>
+      <Text role="heading" variant="cardTitle" isCentred style={styles.text}>
         {title}
       </Text>
       {message !== undefined && (
-        <Text tone="secondary" isCentred style={styles.message}>
+        <Text tone="secondary" isCentred style={styles.text}>
           {message}
         </Text>
       )}
@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
     paddingTop: 44,
     marginBottom: SPACING.sm,
   },
-  message: { maxWidth: 300 },
+  text: { maxWidth: 300 },
   actions: { minWidth: 160, marginTop: SPACING.sm },
 });

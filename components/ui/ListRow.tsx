@@ -16,7 +16,7 @@ export interface ListRowProps extends Pick<
 > {
   title: string;
   subtitle?: string;
-  /** The current value, shown on the right. */
+  /** The current value, shown on the right, or under the title when both do not fit on a line. */
   value?: string;
   icon?: LucideIcon;
   leading?: ReactNode;
@@ -45,17 +45,19 @@ export function ListRow({
     <>
       {icon && <Icon icon={icon} colour={colour} />}
       {leading}
-      <View style={styles.titles}>
-        <Text variant="bodyStrong" colour={colour}>
-          {title}
-        </Text>
-        {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
+      <View style={styles.texts}>
+        <View style={styles.titles}>
+          <Text variant="bodyStrong" colour={colour}>
+            {title}
+          </Text>
+          {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
+        </View>
+        {value !== undefined && (
+          <Text tone="secondary" numberOfLines={2} style={styles.value}>
+            {value}
+          </Text>
+        )}
       </View>
-      {value !== undefined && (
-        <Text tone="secondary" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing ?? chevron}
     </>
   );
@@ -78,6 +80,13 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: SPACING.sm,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
-  value: { flexShrink: 0, maxWidth: '55%', textAlign: 'right' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  titles: { flexGrow: 1, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
 });

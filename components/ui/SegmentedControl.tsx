@@ -3,13 +3,15 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/spacing';
-import { COMPACT_FONT_SCALE } from '@/constants/typography';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useMotionDuration } from '@/hooks/useMotionDuration';
 import { playSelectionHaptic } from '@/lib/haptics';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** A segment cannot widen or wrap, so larger text would only be truncated. */
+const SEGMENT_FONT_SCALE = 1.1;
 
 export interface Option<Value> {
   value: Value;
@@ -73,7 +75,7 @@ export function SegmentedControl<Value extends string>({
             variant="secondaryStrong"
             colour={index === selectedIndex ? palette.primaryContrast : palette.textSecondary}
             numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            maxFontSizeMultiplier={SEGMENT_FONT_SCALE}
           >
             {option.label}
           </Text>

@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BackButton } from '@/components/navigation/BackButton';
-import { Button, Logo, Row, Text } from '@/components/ui';
+import { Button, Logo, Row } from '@/components/ui';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/spacing';
-import { COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useServices } from '@/contexts/ServicesContext';
 import { usePalette } from '@/contexts/ThemeContext';
 
 const STEPS = ['profile', 'timeZone', 'country', 'household'] as const;
 
-type Step = (typeof STEPS)[number];
+export type Step = (typeof STEPS)[number];
 
 function ProgressBar({ stepNumber }: { stepNumber: number }): ReactElement {
   const { t } = useTranslation();
@@ -41,41 +40,28 @@ function ProgressBar({ stepNumber }: { stepNumber: number }): ReactElement {
   );
 }
 
-/** The way back, the progress so far and the question of `step`. */
-export function StepHeader({ step }: { step: Step }): ReactElement {
+/** The Back button, the progress up to `step`, and Sign out. */
+export function StepBar({ step }: { step: Step }): ReactElement {
   const { t } = useTranslation();
   const { account } = useServices();
   const stepNumber = STEPS.indexOf(step) + 1;
   return (
-    <>
-      <Row>
-        {stepNumber > 1 ? (
-          <BackButton />
-        ) : (
-          <View style={styles.logo}>
-            <Logo size={32} />
-          </View>
-        )}
-        <ProgressBar stepNumber={stepNumber} />
-        <Button
-          variant="plain"
-          label={t('common.signOut')}
-          onPress={() => account.signOut()}
-          style={styles.signOut}
-        />
-      </Row>
-      <Text
-        role="heading"
-        variant="screenTitle"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.title}
-      >
-        {t(`onboarding.${step}.title`)}
-      </Text>
-      <Text tone="secondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-        {t(`onboarding.${step}.message`)}
-      </Text>
-    </>
+    <Row>
+      {stepNumber > 1 ? (
+        <BackButton />
+      ) : (
+        <View style={styles.logo}>
+          <Logo size={32} />
+        </View>
+      )}
+      <ProgressBar stepNumber={stepNumber} />
+      <Button
+        variant="plain"
+        label={t('common.signOut')}
+        onPress={() => account.signOut()}
+        style={styles.signOut}
+      />
+    </Row>
   );
 }
 
@@ -84,5 +70,4 @@ const styles = StyleSheet.create({
   progress: { marginLeft: SPACING.sm },
   segment: { flex: 1, height: 6, borderRadius: RADIUS.round },
   signOut: { paddingLeft: SPACING.sm, paddingRight: 0 },
-  title: { marginTop: SPACING.sm },
 });
