@@ -19,7 +19,7 @@ interface UndoStep {
 }
 
 interface BulkAssignment {
-  /** The number of dates whose assignment differs by a step that has not been undone. */
+  /** The number of distinct dates among the steps that have not been undone. */
   changedDateCount: number;
   /** Keeps its identity while `chip` does, so memoized cells can take it as a prop. */
   assignDate: (date: LocalDate) => Promise<void>;

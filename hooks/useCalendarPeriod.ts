@@ -14,7 +14,7 @@ import type { PreferencesState } from '@/lib/stores/createStores';
 import { useDeviceLocale } from './useDeviceLocale';
 import { useToday } from './useNow';
 
-export type CalendarMode = PreferencesState['calendarMode'];
+type CalendarMode = PreferencesState['calendarMode'];
 
 export interface CalendarPeriod {
   mode: CalendarMode;

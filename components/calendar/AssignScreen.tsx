@@ -1,21 +1,19 @@
 import { useRouter } from 'expo-router';
-import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
-import { Button, IconButton, IllustratedMessage, Screen, TitleBar } from '@/components/ui';
+import { Button, IconButton, Screen } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useBulkAssignment } from '@/hooks/useBulkAssignment';
 import { useCalendarPeriod } from '@/hooks/useCalendarPeriod';
-import { useGoBack } from '@/hooks/useGoBack';
 import type { ShiftChip } from '@/lib/domain/queries/month';
 import { listOwnShiftTypes } from '@/lib/domain/queries/shiftTypes';
 import type { LocalDate, ShiftType } from '@/lib/domain/rows';
 
 import { MonthView } from './MonthView';
+import { NoShiftTypesScreen } from './NoShiftTypesScreen';
 import { PeriodHeader } from './PeriodHeader';
 import { ShiftPalette } from './ShiftPalette';
 
@@ -90,36 +88,6 @@ export function AssignScreen({ date }: { date?: LocalDate }): ReactElement {
       }
     >
       <MonthView period={period} onPressDate={assignDate} />
-    </Screen>
-  );
-}
-
-function NoShiftTypesScreen({ onCreate }: { onCreate: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const router = useRouter();
-  const goBack = useGoBack();
-  return (
-    <Screen
-      header={
-        <TitleBar
-          title={t('common.addMenu.assign.title')}
-          leading={<IconButton icon={X} label={t('common.close')} onPress={goBack} />}
-        />
-      }
-    >
-      <IllustratedMessage
-        icon={Paintbrush}
-        tint="amber"
-        title={t('calendar.assign.empty.title')}
-        message={t('calendar.assign.empty.message')}
-      >
-        <Button label={t('calendar.assign.createType')} onPress={onCreate} />
-        <Button
-          label={t('calendar.assign.empty.usePattern')}
-          variant="plain"
-          onPress={() => router.replace('/edit/pattern')}
-        />
-      </IllustratedMessage>
     </Screen>
   );
 }

@@ -80,5 +80,5 @@ export function CalendarScreen({ date }: { date?: LocalDate }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  modeControl: { width: 144 },
+  modeControl: { width: 156 },
 });

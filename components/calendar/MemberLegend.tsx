@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { MemberAvatar } from '@/components/schedule/MemberAvatar';
 import { Row, Text } from '@/components/ui';
-import { COMPACT_FONT_SCALE } from '@/constants/typography';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 
 /** Names the members' colours, in the order of their chips. */
@@ -17,7 +16,7 @@ export function MemberLegend(): ReactElement {
           <Text
             variant="secondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            maxFontSizeMultiplier={1.1}
             style={styles.shrinkable}
           >
             {member.displayName}

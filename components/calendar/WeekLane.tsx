@@ -9,8 +9,9 @@ import type { Conflict } from '@/lib/domain/queries/conflicts';
 import type { MemberColumn } from '@/lib/domain/queries/timeline';
 
 import { WeekEventBar } from './WeekEventBar';
-import { LANE_HEIGHT } from './weekGeometry';
 import { WeekShiftBar } from './WeekShiftBar';
+
+const LANE_HEIGHT = 22;
 
 interface WeekLaneProps {
   column: MemberColumn;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CoverageBadge } from '@/components/schedule/CoverageBadge';
+import { DATE_STACK_WIDTH, DateStack } from '@/components/schedule/DateStack';
 import { Column, Touchable } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/spacing';
 import { usePalette } from '@/contexts/ThemeContext';
@@ -12,7 +13,6 @@ import type { DayTimeline } from '@/lib/domain/queries/timeline';
 import { describeCalendarDay } from '@/lib/formatting/describeCalendarDay';
 import { isSupportedDate } from '@/lib/forms/dateSchema';
 
-import { DATE_STACK_WIDTH, DateStack } from './DateStack';
 import { ConflictMarker } from './markers';
 import { WeekRowCaption } from './WeekRowCaption';
 import { WeekTrack } from './WeekTrack';

@@ -4,8 +4,6 @@ import { RADIUS } from '@/constants/spacing';
 import { MINUTES_PER_DAY } from '@/lib/domain/dates';
 import type { Block } from '@/lib/domain/queries/timeline';
 
-export const LANE_HEIGHT = 22;
-
 export function getDayFraction({ startMinute, endMinute }: Block<unknown>): number {
   return (endMinute - startMinute) / MINUTES_PER_DAY;
 }

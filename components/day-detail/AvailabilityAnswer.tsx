@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Row, Text } from '@/components/ui';
-import { TEXT_STYLES } from '@/constants/typography';
+import { COMPACT_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
 import { useFittedFontSize } from '@/hooks/useFittedFontSize';
 
 const MIN_FONT_SIZE = 15;
@@ -19,17 +19,16 @@ export function AvailabilityAnswer({
   until,
   tone,
 }: AvailabilityAnswerProps): ReactElement {
-  const { fontSize, handleLayout } = useFittedFontSize(
-    `${subject} ${until}`,
-    TEXT_STYLES.cardTitle.fontSize,
-  );
+  const scale = Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
+  const { fontSize: maxFontSize, lineHeight } = TEXT_STYLES.cardTitle;
+  const { fontSize, handleLayout } = useFittedFontSize(`${subject} ${until}`, maxFontSize * scale);
   const textProps = {
     variant: 'cardTitle',
     tone,
     numberOfLines: 1,
     allowFontScaling: false,
   } as const;
-  const textStyle = { fontSize: Math.max(fontSize, MIN_FONT_SIZE) };
+  const textStyle = { fontSize: Math.max(fontSize, MIN_FONT_SIZE), lineHeight: lineHeight * scale };
 
   return (
     <Row gap="xs" onLayout={handleLayout}>

@@ -17,8 +17,6 @@ import { describeInterval } from '@/lib/formatting/describeTime';
 import { AvailabilityAnswer } from './AvailabilityAnswer';
 import type { TimeSelection } from './useTimeSelection';
 
-// No text wraps: a card that changed height would move the timeline under a dragging finger.
-const SINGLE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
 const AVATAR_SIZE = 20;
 /** A short status keeps its width beside a long one. */
 const MAX_UNTRUNCATED_STATUS_LENGTH = 7;
@@ -30,7 +28,10 @@ interface AvailabilityCardProps {
   onAddCover: (gap: Conflict) => void;
 }
 
-/** Answers "Who is free?", and offers cover for the gap at that time or else the day's first. */
+/**
+ * Answers "Who is free?", and offers cover for the gap at that time or else the day's first. No text
+ * wraps: a card that changed height would move the timeline under a dragging finger.
+ */
 export function AvailabilityCard({
   availability,
   selection,
@@ -62,7 +63,13 @@ export function AvailabilityCard({
           style={styles.answer}
         >
           <Row gap="xs">
-            <Text {...SINGLE_LINE} variant="secondary" style={styles.shrink}>
+            <Text
+              variant="secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+              adjustsFontSizeToFit
+              style={styles.shrink}
+            >
               {question}
             </Text>
             <Icon icon={ChevronDown} size={14} />
@@ -119,7 +126,12 @@ function PersonStatus({ label, text, children }: PersonStatusProps): ReactElemen
   return (
     <Row accessible role="img" aria-label={label} style={[styles.person, isLong && styles.shrink]}>
       {children}
-      <Text {...SINGLE_LINE} variant="secondary" style={styles.shrink}>
+      <Text
+        variant="secondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.shrink}
+      >
         {text}
       </Text>
     </Row>

@@ -1,10 +1,10 @@
 import isDeepEqual from 'fast-deep-equal';
 import { type ReactElement, useState } from 'react';
 
-import { DateTimeChip } from '@/components/forms/DateTimeChip';
-import { Button, ListRow, RowGroup, Text } from '@/components/ui';
+import { PeriodRows } from '@/components/forms/PeriodRows';
+import { Button, RowGroup, Text } from '@/components/ui';
 import { useWordingContext } from '@/hooks/useWordingContext';
-import { endsOnNextDate, MINUTE_MS } from '@/lib/domain/dates';
+import { MINUTE_MS } from '@/lib/domain/dates';
 import { getDuration } from '@/lib/domain/intervals';
 import type { LocalDate, ShiftType } from '@/lib/domain/rows';
 import { listShiftPeriods, type ShiftPeriod } from '@/lib/domain/rules/shifts';
@@ -30,37 +30,14 @@ export function ShiftTimesForm({
 }: ShiftTimesFormProps): ReactElement {
   const { view, t, formatter } = useWordingContext();
   const [period, setPeriod] = useState(initialPeriod);
-  const { start, end } = period;
   const usualPeriods = listShiftPeriods(shiftType);
-  const interval = getPeriodInterval(date, start, end, view.user.timeZone);
-  const duration = formatter.formatDuration(Math.max(0, getDuration(interval)) / MINUTE_MS);
+  const interval = getPeriodInterval(date, period.start, period.end, view.user.timeZone);
+  const minuteCount = Math.max(0, getDuration(interval)) / MINUTE_MS;
 
   return (
     <>
       <RowGroup>
-        <ListRow
-          title={t('common.starts')}
-          trailing={
-            <DateTimeChip
-              mode="time"
-              label={t('common.starts')}
-              value={start}
-              onChange={(time) => setPeriod({ start: time, end })}
-            />
-          }
-        />
-        <ListRow
-          title={t('common.ends')}
-          subtitle={endsOnNextDate(start, end) ? t('day.times.nextDay', { duration }) : duration}
-          trailing={
-            <DateTimeChip
-              mode="time"
-              label={t('common.ends')}
-              value={end}
-              onChange={(time) => setPeriod({ start, end: time })}
-            />
-          }
-        />
+        <PeriodRows period={period} onChange={setPeriod} minuteCount={minuteCount} />
       </RowGroup>
       <Text variant="secondary">
         {t(usualPeriods.length > 1 ? 'day.times.splitHint' : 'day.times.hint', {

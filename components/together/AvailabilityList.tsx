@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { DateStack } from '@/components/calendar/DateStack';
+import { DateStack } from '@/components/schedule/DateStack';
 import {
   Card,
   Column,
@@ -100,9 +100,10 @@ function StretchCard({ stretch }: { stretch: FreeStretch }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
-  month: { marginVertical: SPACING.sm },
+  content: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
+  month: { marginTop: SPACING.lg },
   stretch: {
+    marginTop: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { DateStack } from '@/components/calendar/DateStack';
+import { DateStack } from '@/components/schedule/DateStack';
 import {
   Button,
   Card,

@@ -12,6 +12,8 @@ const WEDNESDAY = getDateNextWeek(WEEKDAY.wednesday);
 
 /** Returns the point of the page at which the timeline shows `time`, in the viewer's column. */
 async function locateTime(page: Page, time: string): Promise<[number, number]> {
+  // A holiday's name loads after the timeline, and moves it down.
+  await page.waitForLoadState('networkidle');
   const { x, y, width, height } = await page
     .getByTestId('timeline-hours')
     .evaluate((element): DOMRect => element.getBoundingClientRect().toJSON());

@@ -18,7 +18,7 @@ interface ConflictHeadline {
   detail: string;
 }
 
-export interface ConflictDescription extends ConflictHeadline {
+interface ConflictDescription extends ConflictHeadline {
   /** Reads "15:00–16:00, 18:00–20:00" or "All day". */
   times: string;
   /** Each `reason` reads "Long day", "Sleeping after Night, until 13:30" or "Free". */

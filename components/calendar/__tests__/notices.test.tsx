@@ -88,13 +88,21 @@ describe('the extension offer', () => {
     },
   );
 
-  test('can be undone', async () => {
+  test('Undo removes the added assignments', async () => {
     const { adapters, getView } = await renderApp('/', { rows: buildRows('2027-03-09') });
     await pressControl('Extend');
 
     await waitForSync(adapters.toasts.at(-1).action.onPress);
 
     expect(getView().assignments.size).toBe(0);
+  });
+
+  test('returns after Undo', async () => {
+    const { adapters } = await renderApp('/', { rows: buildRows('2027-03-09') });
+    await pressControl('Extend');
+
+    await waitForSync(adapters.toasts.at(-1).action.onPress);
+
     expect(screen.getByText('My rotation ends on 9 March')).toBeOnTheScreen();
   });
 });

@@ -55,7 +55,7 @@ test('an end before the start is shown as the next day', async () => {
 
   await pickDateTime('Ends', '02:00');
 
-  expect(screen.getByText('Next day · 18 h')).toBeOnTheScreen();
+  expect(screen.getByText('Next day · lasts 18 h')).toBeOnTheScreen();
 });
 
 test('Reset restores the times of the type', async () => {

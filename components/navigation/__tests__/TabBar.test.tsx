@@ -22,3 +22,12 @@ test.each([/^Add event/, /^Assign shift/, /^Apply pattern/])(
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   },
 );
+
+test('the add menu ignores an invalid date param', async () => {
+  await renderApp('/?date=2027-02-30');
+  await pressControl('Add');
+
+  await pressControl(/^Add event/);
+
+  expect(screen.getByLabelText('Title')).toBeOnTheScreen();
+});
