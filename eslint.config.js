@@ -11,7 +11,14 @@ const PRODUCT_DIRECTORIES = [
   './hooks',
   './lib',
 ];
-const LIB_SERVICE_DIRECTORIES = ['./lib/api', './lib/sync', './lib/notifications'];
+const LIB_SERVICE_DIRECTORIES = [
+  './lib/api',
+  './lib/holidays',
+  './lib/notifications',
+  './lib/preferences',
+  './lib/session',
+  './lib/sync',
+];
 
 const IMPORT_ZONES = [
   { target: ['./components', './hooks', './contexts', './lib', './constants'], from: './app' },

@@ -1,13 +1,13 @@
 import type { Adapters, Unsubscribe } from '@/lib/adapters/types';
+import { createHolidayLoader } from '@/lib/holidays/holidayLoader';
 import { createI18n } from '@/lib/i18n';
 import { createNotificationService } from '@/lib/notifications/createNotificationService';
+import { followLanguage, getLanguage } from '@/lib/preferences/language';
+import { persistPreferences } from '@/lib/preferences/persistPreferences';
 import type { EditSource, Services } from '@/lib/services';
+import { createAccountService } from '@/lib/session/account';
+import { createSessionManager } from '@/lib/session/sessionManager';
 import { createStores } from '@/lib/stores/createStores';
-import { createAccountService } from '@/lib/sync/account';
-import { createHolidayLoader } from '@/lib/sync/holidays';
-import { followLanguage, getLanguage } from '@/lib/sync/language';
-import { persistPreferences } from '@/lib/sync/preferences';
-import { createSessionManager } from '@/lib/sync/sessionManager';
 
 /** Builds the services. Nothing is read or sent before `start` or `syncNow`. */
 export function createServices(adapters: Adapters): Services {

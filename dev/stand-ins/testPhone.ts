@@ -7,7 +7,7 @@ import { createServices } from '@/lib/createServices';
 import type { HouseholdView } from '@/lib/domain/householdView';
 import type { Instant } from '@/lib/domain/zones';
 import type { Services } from '@/lib/services';
-import { writeCredentials } from '@/lib/sync/credentialStorage';
+import { writeCredentials } from '@/lib/storage/credentialStorage';
 
 import { type AdapterOverrides, createTestAdapters, type TestAdapters } from './createTestAdapters';
 import { createManualClock, type ManualClock } from './manualClock';

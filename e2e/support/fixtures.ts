@@ -10,7 +10,7 @@ import type { TFunction } from 'i18next';
 
 import { createFormatter, type Formatter } from '@/lib/formatting/createFormatter';
 import { createI18n, resolveLanguage } from '@/lib/i18n';
-import { writeCredentials } from '@/lib/sync/credentialStorage';
+import { writeCredentials } from '@/lib/storage/credentialStorage';
 
 import { APP_BASE_URL } from './addresses';
 import { fetchUser, type TestMember } from './members';

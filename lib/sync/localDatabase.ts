@@ -5,10 +5,10 @@ import { describeError } from '@/lib/api/describeError';
 import type { ChangeResult, SyncResponse } from '@/lib/api/types';
 import type { User } from '@/lib/domain/rows';
 import type { EditSource, ServiceContext } from '@/lib/services';
+import { writeUser } from '@/lib/storage/credentialStorage';
 import type { ViewUpdateCause } from '@/lib/stores/createStores';
 
 import { buildChanges } from './changes';
-import { writeUser } from './credentialStorage';
 import { type LocalState, publishState } from './localState';
 import { createMutex } from './mutex';
 import { createQueueStorage } from './queueStorage';

@@ -4,7 +4,7 @@ import { buildEvent } from '@/dev/factories';
 import { createTestAdapters } from '@/dev/stand-ins/createTestAdapters';
 import { createManualClock } from '@/dev/stand-ins/manualClock';
 import { createServices } from '@/lib/createServices';
-import { writeCredentials } from '@/lib/sync/credentialStorage';
+import { writeCredentials } from '@/lib/storage/credentialStorage';
 
 import { createCouple } from './members';
 

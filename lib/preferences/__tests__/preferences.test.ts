@@ -2,8 +2,13 @@ import { ANA } from '@/dev/factories';
 import { TEST_LOCALE } from '@/dev/stand-ins/createTestAdapters';
 import { restartTestPhone, startTestPhone, waitUntilIdle } from '@/dev/stand-ins/testPhone';
 import { MINUTE_MS } from '@/lib/domain/dates';
-
-import { advanceTime, listRequests, listToasts, setConnected, buildUpsert } from './helpers';
+import {
+  advanceTime,
+  listRequests,
+  listToasts,
+  setConnected,
+  buildUpsert,
+} from '@/lib/sync/__tests__/helpers';
 
 const spanishDevice = { getDeviceLocale: () => ({ ...TEST_LOCALE, languageTag: 'es-MX' }) };
 

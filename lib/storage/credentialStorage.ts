@@ -3,8 +3,9 @@ import type { Adapters, KeyValueStorage } from '@/lib/adapters/types';
 import { createApiClient } from '@/lib/api/client';
 import type { Credentials } from '@/lib/api/types';
 import type { User } from '@/lib/domain/rows';
-import { decodeRecord, removeRecords, writeRecords } from '@/lib/storage/records';
-import { userSchema } from '@/lib/storage/rowSchemas';
+
+import { decodeRecord, removeRecords, writeRecords } from './records';
+import { userSchema } from './rowSchemas';
 
 const USER_KEY = 'user';
 

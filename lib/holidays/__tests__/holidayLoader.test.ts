@@ -1,7 +1,11 @@
 import { restartTestPhone, startTestPhone } from '@/dev/stand-ins/testPhone';
 import { getHolidayKey } from '@/lib/stores/createStores';
-
-import { listRequests, listToasts, setConnected, startOfflinePhone } from './helpers';
+import {
+  listRequests,
+  listToasts,
+  setConnected,
+  startOfflinePhone,
+} from '@/lib/sync/__tests__/helpers';
 
 const query = { country: 'ES', region: null, year: 2027, language: 'en' };
 

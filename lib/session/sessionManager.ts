@@ -1,10 +1,14 @@
 /** Opens and closes the current session, one transition at a time. */
 import type { Credentials } from '@/lib/api/types';
 import type { ServiceContext } from '@/lib/services';
+import {
+  clearCredentials,
+  readCredentials,
+  writeCredentials,
+} from '@/lib/storage/credentialStorage';
+import { publishSignedOut } from '@/lib/sync/localState';
+import { createMutex } from '@/lib/sync/mutex';
 
-import { clearCredentials, readCredentials, writeCredentials } from './credentialStorage';
-import { publishSignedOut } from './localState';
-import { createMutex } from './mutex';
 import { type DeviceState, INITIAL_DEVICE_STATE, openSession, type Session } from './session';
 
 export interface SessionManager {

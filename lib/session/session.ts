@@ -3,13 +3,12 @@ import type { Unsubscribe } from '@/lib/adapters/types';
 import { type ApiClient, createApiClient } from '@/lib/api/client';
 import type { Credentials } from '@/lib/api/types';
 import type { EditSource, ServiceContext } from '@/lib/services';
-
-import { type Coordinator, createCoordinator } from './coordinator';
-import { describeOutcome, type SyncOutcome } from './describeOutcome';
-import { exchangeChanges } from './exchange';
-import { subscribeToLiveUpdates } from './liveUpdates';
-import { createLocalDatabase, type LocalDatabase } from './localDatabase';
-import { createNotices } from './notices';
+import { type Coordinator, createCoordinator } from '@/lib/sync/coordinator';
+import { describeOutcome, type SyncOutcome } from '@/lib/sync/describeOutcome';
+import { exchangeChanges } from '@/lib/sync/exchange';
+import { subscribeToLiveUpdates } from '@/lib/sync/liveUpdates';
+import { createLocalDatabase, type LocalDatabase } from '@/lib/sync/localDatabase';
+import { createNotices } from '@/lib/sync/notices';
 
 export interface DeviceState {
   isConnected: boolean;

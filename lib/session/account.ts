@@ -1,8 +1,8 @@
 import { createApiClient } from '@/lib/api/client';
+import { clearHolidays } from '@/lib/holidays/holidayLoader';
+import { getLanguage } from '@/lib/preferences/language';
 import type { AccountService, ServiceContext } from '@/lib/services';
 
-import { clearHolidays } from './holidays';
-import { getLanguage } from './language';
 import type { Session } from './session';
 import type { SessionManager } from './sessionManager';
 

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
 import type { ServiceContext } from '@/lib/services';
+import type { SessionManager } from '@/lib/session/sessionManager';
 import { readRecord, removeRecordsByPrefix, writeRecords } from '@/lib/storage/records';
 import { holidaySchema } from '@/lib/storage/rowSchemas';
 import { getHolidayKey, type HolidayQuery } from '@/lib/stores/createStores';
-
-import type { SessionManager } from './sessionManager';
 
 const KEY_PREFIX = 'holidays/';
 

@@ -1,6 +1,5 @@
 import { ANA, buildCareNeed, buildEvent, buildHousehold, LUIS, TIME_ZONE } from '@/dev/factories';
 import { restartTestPhone, signIn, startTestPhone, waitUntilIdle } from '@/dev/stand-ins/testPhone';
-
 import {
   buildErrorResponse,
   commitAndSync,
@@ -12,7 +11,7 @@ import {
   startOfflinePhone,
   startPartnerPhone,
   buildUpsert,
-} from './helpers';
+} from '@/lib/sync/__tests__/helpers';
 
 const profile = { displayName: 'Marta', colour: 'teal', timeZone: TIME_ZONE, country: 'ES' };
 const household = buildHousehold({ memberIds: [ANA.id], inviteExpiresAt: '2027-03-08T00:00:00Z' });

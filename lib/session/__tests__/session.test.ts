@@ -1,6 +1,5 @@
 import { ANA, buildEvent, LUIS } from '@/dev/factories';
 import { restartTestPhone, signIn, startTestPhone, waitUntilIdle } from '@/dev/stand-ins/testPhone';
-
 import {
   commitAndSync,
   getSession,
@@ -11,7 +10,7 @@ import {
   setConnected,
   startOfflinePhone,
   buildUpsert,
-} from './helpers';
+} from '@/lib/sync/__tests__/helpers';
 
 describe('signing in', () => {
   test('as a member loads the household', async () => {
