@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { useMotionDuration } from '@/hooks/useMotionDuration';
 
 import { IconButton } from './Button';
 import { Overlay } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -86,13 +87,7 @@ export function Sheet({
               </Row>
             </View>
           </GestureDetector>
-          {isFullHeight ? (
-            children
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
+          {isFullHeight ? children : <SheetScrollView>{children}</SheetScrollView>}
           {footer}
         </Animated.View>
       </Animated.View>
@@ -119,5 +114,4 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.xs,
     borderRadius: RADIUS.round,
   },
-  content: { gap: SPACING.md },
 });
