@@ -17,13 +17,19 @@ export const INVITE_CODE_FORMAT: CodeFormat = {
 
 /**
  * Returns the code in `text`, the content of a field that held `previousCode`. A whole code that
- * is pasted or autofilled after other characters replaces them.
+ * is pasted or autofilled, alone or within its message, replaces the earlier characters.
  */
 export function parseCodeInput(
   text: string,
   previousCode: string,
   { length, ignoredCharacters }: CodeFormat,
 ): string {
+  const addedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : text;
+  const wholeCode = addedText
+    .split(/\W+/)
+    .find((word) => word.length === length && word.search(ignoredCharacters) === -1);
+  if (wholeCode !== undefined) return wholeCode;
+
   const characters = text.toUpperCase().replace(ignoredCharacters, '');
   const addsWholeCode = characters.length >= previousCode.length + length;
   return addsWholeCode ? characters.slice(-length) : characters.slice(0, length);

@@ -21,3 +21,10 @@ test('a whole code pasted after other characters replaces them', () => {
 test('a character typed after a whole code is ignored', () => {
   expect(parseCodeInput('1234567', '123456', SIGN_IN_CODE_FORMAT)).toBe('123456');
 });
+
+test.each([
+  ['Your code is:\n\n482913\n\nEnter it within 10 minutes.', SIGN_IN_CODE_FORMAT, '482913'],
+  ['Please enter the invite code K7M2QX within 7 days.', INVITE_CODE_FORMAT, 'K7M2QX'],
+])('the code is found in the pasted message %j', (message, format, expected) => {
+  expect(parseCodeInput(message, '', format)).toBe(expected);
+});
