@@ -30,7 +30,7 @@ export function describeWeeklyTimes(
 }
 
 /** Reads "7 Jan 2027 – 22 Jun 2027", or null for a window with neither date. */
-export function describeDateLimits(
+function describeDateLimits(
   t: TFunction,
   { formatDate }: Formatter,
   { startDate, endDate }: Pick<WindowFields, 'startDate' | 'endDate'>,

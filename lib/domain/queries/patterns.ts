@@ -7,7 +7,7 @@ const EXTENSION_NOTICE_DAYS = 30;
 
 export type AppliedPattern = Pattern & { appliedStartDate: LocalDate; appliedEndDate: LocalDate };
 
-export function isApplied(pattern: Pattern): pattern is AppliedPattern {
+function isApplied(pattern: Pattern): pattern is AppliedPattern {
   return pattern.appliedStartDate !== null && pattern.appliedEndDate !== null;
 }
 
