@@ -31,6 +31,7 @@ import {
   describeReminder,
   describeRepeat,
 } from '@/lib/formatting/describeEvent';
+import { getDayPath } from '@/lib/forms/eventParams';
 
 import { EventConflictsCard } from './EventConflictsCard';
 
@@ -94,7 +95,7 @@ export function EventDetails({ occurrence }: { occurrence: Occurrence }): ReactE
       <Button
         variant="secondary"
         label={t('events.details.openDay')}
-        onPress={() => router.dismissTo(`/day/${fields.startDate}`)}
+        onPress={() => router.dismissTo(getDayPath(fields))}
       />
     </EditorScreen>
   );

@@ -24,6 +24,7 @@ import {
   removeFormerPartner,
   toEventValues,
 } from '@/lib/forms/eventForm';
+import { getDayPath } from '@/lib/forms/eventParams';
 import { previewReminder } from '@/lib/notifications/previewReminder';
 
 import { ConflictPreview } from './ConflictPreview';
@@ -71,7 +72,7 @@ export function EventEditor({ initialFields, occurrence }: EventEditorProps): Re
     }
     const isUnchanged = occurrence !== undefined && !isDirty;
     if (isUnchanged || (await storeEvent({ ...settings, title, note }, occurrence))) {
-      exitEditor(() => router.dismissTo(`/day/${settings.startDate}`));
+      exitEditor(() => router.dismissTo(getDayPath(settings)));
       if (previewReminder(view, settings)) void offerReminderPermission();
     }
   }

@@ -1,4 +1,4 @@
-/** Turns the params of the event editor's route into what the editor opens with. */
+/** The route params with which the event editor opens, and those with which it leaves. */
 import { z } from 'zod';
 
 import { createEventFields, type EventFields } from '@/lib/domain/commands/eventFields';
@@ -76,4 +76,13 @@ export function createPresetFields(
     ...(params.allDay && { allDay: true, endDate: date }),
     ...(isShared && { ownerId: SHARED_OWNER_ID, requires: 'both' }),
   };
+}
+
+/** Returns the route of the event's first day, which opens at the event's start. */
+export function getDayPath({
+  allDay,
+  startDate,
+  startTime,
+}: Pick<EventFields, 'allDay' | 'startDate' | 'startTime'>): `/day/${string}` {
+  return allDay ? `/day/${startDate}` : `/day/${startDate}?time=${startTime}`;
 }

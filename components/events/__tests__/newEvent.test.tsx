@@ -21,13 +21,13 @@ describe('saving', () => {
     expect(listStoredEvents(phone)).toMatchObject([{ title: 'Eye test', note: 'Bring glasses' }]);
   });
 
-  test("leads to the event's day", async () => {
+  test("leads to the event's day and time", async () => {
     await startNewEvent();
     await pickDateTime('Start date', '2027-03-09');
 
     await pressControl('Save');
 
-    expect(screen).toHavePathname('/day/2027-03-09');
+    expect(screen).toHavePathnameWithParams('/day/2027-03-09?time=10%3A00');
   });
 
   test('twice in a row stores one event', async () => {
