@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Chip, Row } from '@/components/ui';
+import { SPACING } from '@/constants/spacing';
 import {
   type CareWindowValues,
   STARTING_POINT_KEYS,
@@ -39,5 +40,5 @@ export function StartingPointChips({ name, onChange }: StartingPointChipsProps):
 }
 
 const styles = StyleSheet.create({
-  chip: { flexBasis: '40%', flexGrow: 1 },
+  chip: { flexBasis: '40%', flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

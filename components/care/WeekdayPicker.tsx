@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip, Row } from '@/components/ui';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { useFormatter } from '@/hooks/useFormatter';
 import { DAYS_PER_WEEK } from '@/lib/domain/dates';
 import { capitalise } from '@/lib/formatting/createFormatter';
+
+/** Above this text size, three letters no longer fit in a seventh of the screen. */
+const MAX_SHORT_NAME_FONT_SCALE = 1.2;
 
 interface WeekdayPickerProps {
   /** Sorted ISO weekdays. */
@@ -16,6 +19,8 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactElement {
   const { formatWeekday } = useFormatter();
   const { firstWeekday } = useDeviceLocale();
+  const { fontScale } = useWindowDimensions();
+  const nameStyle = fontScale > MAX_SHORT_NAME_FONT_SCALE ? 'weekdayNarrow' : 'weekday';
   const weekdays = Array.from(
     { length: DAYS_PER_WEEK },
     (_, index) => ((firstWeekday - 1 + index) % DAYS_PER_WEEK) + 1,
@@ -33,7 +38,7 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactEle
         <Chip
           key={weekday}
           role="checkbox"
-          label={capitalise(formatWeekday(weekday))}
+          label={capitalise(formatWeekday(weekday, nameStyle))}
           accessibilityLabel={formatWeekday(weekday, 'weekdayLong')}
           isSelected={value.includes(weekday)}
           onPress={() => toggleWeekday(weekday)}

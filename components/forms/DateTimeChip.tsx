@@ -9,7 +9,7 @@ import { useColourScheme, usePalette } from '@/contexts/ThemeContext';
 import { useDeviceLocale } from '@/hooks/useDeviceLocale';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { DateTimePickerProps } from '@/lib/adapters/types';
-import type { DateStyle } from '@/lib/formatting/createFormatter';
+import { capitalise, type DateStyle } from '@/lib/formatting/createFormatter';
 
 type PickerProps = Pick<DateTimePickerProps, 'mode' | 'label' | 'value' | 'onChange'>;
 
@@ -73,7 +73,8 @@ export function DateTimeChip({
   const { formatDate, formatTime } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
   const { mode, label, value } = pickerProps;
-  const text = placeholder ?? (mode === 'date' ? formatDate(value, dateStyle) : formatTime(value));
+  const text =
+    placeholder ?? (mode === 'date' ? capitalise(formatDate(value, dateStyle)) : formatTime(value));
 
   function openPicker(): void {
     Keyboard.dismiss();

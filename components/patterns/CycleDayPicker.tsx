@@ -15,10 +15,8 @@ import { StepButton } from './StepButton';
 const MIN_STEP_PITCH = MIN_TOUCH_SIZE + SPACING.xs;
 const VISIBLE_STEPS_BEFORE_SELECTION = 3;
 
-/** Widens steps that overflow until the edge cuts one in half, which shows that they scroll. */
-function getStepPitch(stepCount: number, viewportWidth: number): number {
-  const width = viewportWidth - SPACING.lg;
-  if (width < MIN_STEP_PITCH || stepCount * MIN_STEP_PITCH <= width) return MIN_STEP_PITCH;
+/** Returns a pitch at which `width` cuts a step in half, which shows that the steps scroll. */
+function getScrollingPitch(width: number): number {
   const visibleStepCount = Math.floor(width / MIN_STEP_PITCH - 0.5) + 0.5;
   return width / visibleStepCount;
 }
@@ -47,9 +45,12 @@ export function CycleDayPicker({
       ? t('patterns.cycleDay.today')
       : t('patterns.cycleDay.date', { date: formatDate(date) });
 
-  const stepPitch = getStepPitch(stepTypes.length, viewportWidth);
+  const width = viewportWidth - SPACING.lg;
+  const isOverflowing = viewportWidth > 0 && stepTypes.length * MIN_STEP_PITCH > width;
+  const stepPitch = isOverflowing ? getScrollingPitch(width) : MIN_STEP_PITCH;
   const stepStyle = useMemo(() => [styles.step, { width: stepPitch - SPACING.xs }], [stepPitch]);
-  const scrollX = Math.max(0, selectedIndex - VISIBLE_STEPS_BEFORE_SELECTION) * stepPitch;
+  const hiddenStepCount = Math.max(0, selectedIndex - VISIBLE_STEPS_BEFORE_SELECTION);
+  const scrollX = isOverflowing ? hiddenStepCount * stepPitch : 0;
 
   useEffect(() => {
     scroller.current?.scrollTo({ x: scrollX, animated: isAnimated });

@@ -11,6 +11,8 @@ import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { usePalette } from '@/contexts/ThemeContext';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { PatternPreview } from '@/lib/domain/commands/patterns';
+import { DAYS_PER_WEEK, getDayOfMonth } from '@/lib/domain/dates';
+import { capitalise } from '@/lib/formatting/createFormatter';
 
 import { gridStyles } from './gridStyles';
 import { usePatternPreview } from './PatternPreviewContext';
@@ -32,8 +34,8 @@ const PreviewDay = memo(function PreviewDay({
 
   return (
     <View accessible role="img" aria-label={label} style={[gridStyles.cell, styles.day]}>
-      <Text variant="caption" isCentred numberOfLines={1} adjustsFontSizeToFit style={styles.date}>
-        {formatDate(date, 'weekdayDay')}
+      <Text variant="caption" isCentred>
+        {getDayOfMonth(date)}
       </Text>
       <ShiftChip shiftType={shiftType} memberColour={colour} />
       {isKeptManualEdit && (
@@ -48,6 +50,7 @@ const PreviewDay = memo(function PreviewDay({
 /** What applying would do: the manual edits that it replaces, and its first days. */
 export const PatternPreviewCard = memo(function PatternPreviewCard(): ReactElement | null {
   const { t } = useTranslation();
+  const { formatDate } = useFormatter();
   const preview = usePatternPreview();
   if (!preview) return null;
 
@@ -63,6 +66,20 @@ export const PatternPreviewCard = memo(function PatternPreviewCard(): ReactEleme
       <Card>
         <Text variant="label">{t('patterns.preview.title', { count: days.length })}</Text>
         <View style={[gridStyles.grid, styles.days]}>
+          <View aria-hidden style={styles.weekdays}>
+            {days.slice(0, DAYS_PER_WEEK).map(({ date }) => (
+              <Text
+                key={date}
+                variant="chip"
+                tone="secondary"
+                isCentred
+                numberOfLines={1}
+                style={gridStyles.cell}
+              >
+                {capitalise(formatDate(date, 'weekday'))}
+              </Text>
+            ))}
+          </View>
           {days.map((day) => (
             <PreviewDay key={day.date} {...day} />
           ))}
@@ -80,8 +97,8 @@ export const PatternPreviewCard = memo(function PatternPreviewCard(): ReactEleme
 
 const styles = StyleSheet.create({
   days: { rowGap: SPACING.sm },
-  day: { gap: SPACING.xs },
-  date: { marginHorizontal: -SPACING.xs },
+  day: { gap: 2 },
+  weekdays: { flexDirection: 'row', width: '100%', marginBottom: -SPACING.sm },
   keptMarker: {
     position: 'absolute',
     right: -1,

@@ -38,7 +38,11 @@ export const TemplatePicker = memo(function TemplatePicker({
           <View key={template.id} onLayout={template.id === initialId ? revealChip : undefined}>
             <Chip
               role="radio"
-              label={template.name}
+              label={
+                template.isSaved
+                  ? t('patterns.savedTemplate', { name: template.name })
+                  : template.name
+              }
               isSelected={template.id === selectedId}
               onPress={() => onSelect(template)}
             />

@@ -64,7 +64,9 @@ export function HoursCard({ month, hours }: { month: string; hours: MonthlyHours
     <Card>
       <Column accessible aria-live="polite">
         <Text variant="label">{month}</Text>
-        <Text variant="display">{formatDuration(hours.workedMinutes)}</Text>
+        <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
+          {formatDuration(hours.workedMinutes)}
+        </Text>
         <Text variant="secondary">{t('shifts.hours.caption')}</Text>
       </Column>
       <Row style={styles.counts}>

@@ -15,6 +15,7 @@ type RangeErrorName = 'endBeforeStart' | 'cycleTooEarly' | 'rangeTooLong';
 export interface PatternTemplate {
   id: string;
   name: string;
+  isSaved: boolean;
   steps: Steps;
   newShiftTypes: readonly Draft<ShiftType>[];
   /** A date of step 0, when the template implies one. */

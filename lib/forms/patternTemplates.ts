@@ -12,7 +12,22 @@ import { suggestShiftCode } from './suggestShiftCode';
 const REFERENCE_MONDAY = '2024-01-01';
 
 function toPatternTemplate({ id, name, steps, appliedStartDate }: Pattern): PatternTemplate {
-  return { id, name, steps, newShiftTypes: [], cycleStart: appliedStartDate, isCycleFixed: false };
+  return {
+    id,
+    name,
+    isSaved: true,
+    steps,
+    newShiftTypes: [],
+    cycleStart: appliedStartDate,
+    isCycleFixed: false,
+  };
+}
+
+/** Returns `name`, followed by the lowest unused number if `usedNames` has it. */
+function makeNameUnique(name: string, usedNames: readonly string[]): string {
+  let uniqueName = name;
+  for (let number = 2; usedNames.includes(uniqueName); number++) uniqueName = `${name} ${number}`;
+  return uniqueName;
 }
 
 /** Returns the viewer's saved patterns, then the presets. */
@@ -21,11 +36,13 @@ export function listPatternTemplates(
   view: HouseholdView,
   createId: () => string,
 ): PatternTemplate[] {
-  const usedCodes = listOwnShiftTypes(view).map(({ code }) => code);
+  const ownTypes = listOwnShiftTypes(view);
+  const usedNames = ownTypes.map(({ name }) => name);
+  const usedCodes = ownTypes.map(({ code }) => code);
 
   function getLabels(letter: PresetLetter): Pick<ShiftType, 'name' | 'code'> {
     const name = t(`patterns.presetShifts.${letter}`);
-    return { name, code: suggestShiftCode(name, usedCodes) };
+    return { name: makeNameUnique(name, usedNames), code: suggestShiftCode(name, usedCodes) };
   }
 
   const presets = ROTATION_PRESETS.map((preset): PatternTemplate => {
@@ -34,6 +51,7 @@ export function listPatternTemplates(
     return {
       id: preset.id,
       name: t(`patterns.presets.${preset.id}`),
+      isSaved: false,
       steps,
       newShiftTypes,
       cycleStart: followsWeek ? REFERENCE_MONDAY : null,

@@ -43,6 +43,18 @@ describe('a preset', () => {
     expect(listOwnShiftTypes(phone.getView()).map(({ code }) => code)).toEqual(['E', 'L', 'N']);
   });
 
+  test('numbers a new type whose name is in use', async () => {
+    await renderApp(`${NEW_PATH}?preset=dupont`, { rows: { shiftTypes: [ANA_NIGHT] } });
+
+    expect(screen.getByRole('button', { name: 'Add Night 2' })).toBeOnTheScreen();
+  });
+
+  test('is told apart from a saved pattern of the same name', async () => {
+    await renderApp(NEW_PATH, { rows: { patterns: [buildPattern({ name: 'DuPont' })] } });
+
+    expect(screen.getByRole('radio', { name: 'DuPont · saved' })).toBeOnTheScreen();
+  });
+
   test('puts the chosen day of the cycle on today', async () => {
     const phone = await renderApp(`${NEW_PATH}?preset=twoTwoTwoFour`);
 
