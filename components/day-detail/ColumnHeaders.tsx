@@ -88,9 +88,9 @@ const styles = StyleSheet.create({
     height: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 5,
+    gap: SPACING.xs,
     paddingLeft: 6,
   },
-  control: { paddingRight: SPACING.sm, borderWidth: 1, borderRadius: RADIUS.round },
+  control: { paddingRight: SPACING.xs, borderWidth: 1, borderRadius: RADIUS.round },
   name: { flex: 1, lineHeight: 15 },
 });
