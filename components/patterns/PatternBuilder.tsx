@@ -126,6 +126,7 @@ export function PatternBuilder({
           <TemplatePicker
             templates={templates}
             selectedId={uneditedTemplate?.id}
+            hasCustomSequence={steps.length > 0 && !uneditedTemplate}
             onSelect={loadTemplate}
           />
         )}

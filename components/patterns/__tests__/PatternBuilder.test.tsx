@@ -117,6 +117,22 @@ describe('the sequence', () => {
     expect(listStepLabels()).toEqual(['Day 1, Morning', 'Day 2, off']);
   });
 
+  test.each([
+    ['Cancel', 1],
+    ['Switch', 3],
+  ])(
+    'that the user built has, after a preset and "%s", a length of %i',
+    async (answer, expected) => {
+      await renderApp(NEW_PATH);
+      await pressControl('Add off');
+      await pressControl('24/48', 'radio');
+
+      await pressControl(answer);
+
+      expect(listStepLabels()).toHaveLength(expected);
+    },
+  );
+
   test('removes its last day', async () => {
     await openWard();
 
