@@ -7,7 +7,7 @@ const EXTENSION_NOTICE_DAYS = 30;
 
 export type AppliedPattern = Pattern & { appliedStartDate: LocalDate; appliedEndDate: LocalDate };
 
-function isApplied(pattern: Pattern): pattern is AppliedPattern {
+export function isApplied(pattern: Pattern): pattern is AppliedPattern {
   return pattern.appliedStartDate !== null && pattern.appliedEndDate !== null;
 }
 
