@@ -50,7 +50,7 @@ def _check_depth(body: Any) -> None:
         values = [
             child
             for value in values
-            if isinstance(value, dict | list)
+            if isinstance(value, (dict, list))
             for child in (value.values() if isinstance(value, dict) else value)
         ]
     if values:
