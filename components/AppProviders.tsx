@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { LocaleProvider } from '@/contexts/LocaleContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import type { Services } from '@/lib/services';
@@ -22,12 +23,14 @@ export function AppProviders({
   return (
     <ServicesContext value={services}>
       <I18nextProvider i18n={services.i18n}>
-        <ThemeProvider>
-          <SystemAppearance />
-          <GestureHandlerRootView>
-            <KeyboardProvider>{children}</KeyboardProvider>
-          </GestureHandlerRootView>
-        </ThemeProvider>
+        <LocaleProvider>
+          <ThemeProvider>
+            <SystemAppearance />
+            <GestureHandlerRootView>
+              <KeyboardProvider>{children}</KeyboardProvider>
+            </GestureHandlerRootView>
+          </ThemeProvider>
+        </LocaleProvider>
       </I18nextProvider>
     </ServicesContext>
   );

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 
 import { LIMITS } from '@/constants/limits';
+import { useDeviceLocale } from '@/contexts/LocaleContext';
 import {
   addDays,
   containsDate,
@@ -11,7 +12,6 @@ import {
 import type { LocalDate } from '@/lib/domain/rows';
 import type { PreferencesState } from '@/lib/stores/createStores';
 
-import { useDeviceLocale } from './useDeviceLocale';
 import { useToday } from './useNow';
 
 type CalendarMode = PreferencesState['calendarMode'];

@@ -2,9 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
+import { useFormatter } from '@/contexts/LocaleContext';
 import type { WordingContext } from '@/lib/formatting/wordingContext';
-
-import { useFormatter } from './useFormatter';
 
 export function useWordingContext(): WordingContext {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { FirstSyncScreen } from '@/components/feedback/FirstSyncScreen';
+import { ScreenViewProvider } from '@/components/navigation/ScreenViewProvider';
 import { NotificationTapHandler } from '@/components/notifications/NotificationTapHandler';
 import { DialogProvider } from '@/components/ui';
 import { HouseholdViewContext } from '@/contexts/HouseholdViewContext';
@@ -27,6 +28,7 @@ export default function HouseholdLayout(): ReactElement {
     <HouseholdViewContext value={view}>
       <DialogProvider>
         <Stack
+          screenLayout={({ children }) => <ScreenViewProvider>{children}</ScreenViewProvider>}
           screenOptions={({ route }) => ({
             headerShown: false,
             ...(route.name.startsWith('edit/') && EDITOR_OPTIONS),

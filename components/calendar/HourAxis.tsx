@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { COMPACT_FONT_SCALE } from '@/constants/typography';
+import { useDeviceLocale, useFormatter } from '@/contexts/LocaleContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useDeviceLocale } from '@/hooks/useDeviceLocale';
-import { useFormatter } from '@/hooks/useFormatter';
 
 const AXIS_HOURS = ['00', '06', '12', '18', '24'];
 const LABEL_WIDTH = 52;

@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Column, IconButton, Row, Text } from '@/components/ui';
 import { COMPACT_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
+import { useFormatter } from '@/contexts/LocaleContext';
 import type { CalendarPeriod } from '@/hooks/useCalendarPeriod';
 import { useFittedFontSize } from '@/hooks/useFittedFontSize';
-import { useFormatter } from '@/hooks/useFormatter';
 import { formatPeriodTitle } from '@/lib/formatting/describePeriod';
 
 interface PeriodHeaderProps {

@@ -1,63 +1,48 @@
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { CalendarPeriod } from '@/hooks/useCalendarPeriod';
-import { useMotionDuration } from '@/hooks/useMotionDuration';
 
 const ACTIVATION_DISTANCE = 16;
 const PAGE_CHANGE_DISTANCE = 64;
 /** A release counts the distance that its velocity would cover in this time. */
 const PROJECTION_SECONDS = 0.15;
-const SLIDE_DISTANCE = 96;
-
-function createSlideIn(translateX: number) {
-  return {
-    from: { opacity: 0.2, transform: [{ translateX }] },
-    to: { opacity: 1, transform: [{ translateX: 0 }] },
-  };
-}
-
-const SLIDE_IN = { left: createSlideIn(-SLIDE_DISTANCE), right: createSlideIn(SLIDE_DISTANCE) };
+const SLIDE_DISTANCE = 120;
+const SLIDE_TIMING = { duration: 220, easing: Easing.out(Easing.quad) };
 
 interface PeriodPagerProps extends PropsWithChildren {
   period: CalendarPeriod;
 }
 
-/** Changes `period` on a horizontal swipe, and slides each new period in from its side. */
+/**
+ * Changes `period` on a horizontal swipe, and slides each new period in from its side. The children
+ * stay mounted, so a new period reuses their native views. `withTiming` follows reduced motion.
+ */
 export function PeriodPager({ period, children }: PeriodPagerProps): ReactElement {
-  const { from } = period.range;
-  const animationDuration = useMotionDuration(220);
-  const [page, setPage] = useState<{ from: string; side?: keyof typeof SLIDE_IN }>({ from });
-  if (page.from !== from) setPage({ from, side: from < page.from ? 'left' : 'right' });
-
-  return (
-    <Animated.View
-      key={from}
-      style={[
-        styles.page,
-        page.side && {
-          animationName: SLIDE_IN[page.side],
-          animationDuration,
-          animationTimingFunction: 'ease-out',
-        },
-      ]}
-    >
-      <DraggablePage period={period}>{children}</DraggablePage>
-    </Animated.View>
-  );
-}
-
-function DraggablePage({ period, children }: PeriodPagerProps): ReactElement {
-  const { showPrevious, showNext } = period;
+  const { range, showPrevious, showNext } = period;
   const { width } = useWindowDimensions();
+  const shownDate = useRef(range.from);
   const offset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({
+  const slideStyle = useAnimatedStyle(() => ({
     opacity: 1 - Math.abs(offset.get()) / width,
     transform: [{ translateX: offset.get() }],
   }));
+
+  useLayoutEffect(() => {
+    if (shownDate.current === range.from) return;
+    const startOffset = range.from < shownDate.current ? -SLIDE_DISTANCE : SLIDE_DISTANCE;
+    shownDate.current = range.from;
+    offset.set(withSequence(withTiming(startOffset, { duration: 0 }), withTiming(0, SLIDE_TIMING)));
+  }, [offset, range.from]);
 
   const swipe = Gesture.Pan()
     .withTestId('period-swipe')
@@ -76,7 +61,7 @@ function DraggablePage({ period, children }: PeriodPagerProps): ReactElement {
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <Animated.View style={[styles.page, dragStyle]}>{children}</Animated.View>
+      <Animated.View style={[styles.page, slideStyle]}>{children}</Animated.View>
     </GestureDetector>
   );
 }

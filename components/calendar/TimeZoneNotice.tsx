@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
-import { useDeviceLocale } from '@/hooks/useDeviceLocale';
+import { useDeviceLocale } from '@/contexts/LocaleContext';
 import { useNow } from '@/hooks/useNow';
 import { getOffset } from '@/lib/domain/zones';
 import { getTimeZoneLabel } from '@/lib/locations/timeZones';

@@ -41,11 +41,11 @@ export function WeekView({ period, onPressDate }: WeekViewProps): ReactElement {
       </View>
       <PeriodPager period={period}>
         <View style={styles.week}>
-          {timelines.map((timeline) => {
+          {timelines.map((timeline, index) => {
             const { date } = timeline;
             return (
               <WeekRow
-                key={date}
+                key={index}
                 timeline={timeline}
                 isToday={date === today}
                 holidayName={firstYearHolidays.get(date) ?? lastYearHolidays.get(date)}

@@ -8,7 +8,7 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { PeriodRows } from '@/components/forms/PeriodRows';
 import { Button, Sheet } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { useNewId } from '@/hooks/useNewId';
 import { useSaveEdits } from '@/hooks/useSaveEdits';
 import { useSingleFlight } from '@/hooks/useSingleFlight';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconDisc, ListRow } from '@/components/ui';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { type CareWindow, getWindowEntity, getWindowName } from '@/lib/domain/careWindows';
 import { describeCareWindow } from '@/lib/formatting/describeCareWindow';
 

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconDisc, ListRow, RowGroup, SectionTitle } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { useDialogs } from '@/hooks/useDialogs';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useSaveEdits } from '@/hooks/useSaveEdits';
 import { type CareWindow, getWindowEntity, getWindowName } from '@/lib/domain/careWindows';
 import { cancelDate, restoreDate } from '@/lib/domain/commands/care';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field, ListRow, RowGroup } from '@/components/ui';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/contexts/LocaleContext';
 import type { LocalDate } from '@/lib/domain/rows';
 import { capitalise } from '@/lib/formatting/createFormatter';
 

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconDisc, ListRow, RowGroup } from '@/components/ui';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { describeWeeklyTimes } from '@/lib/formatting/describeCareWindow';
 import { STARTING_POINT_KEYS, STARTING_POINTS } from '@/lib/forms/careWindowForm';
 

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip, Row } from '@/components/ui';
-import { useDeviceLocale } from '@/hooks/useDeviceLocale';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useDeviceLocale, useFormatter } from '@/contexts/LocaleContext';
 import { DAYS_PER_WEEK } from '@/lib/domain/dates';
 import { capitalise } from '@/lib/formatting/createFormatter';
 

@@ -5,7 +5,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { Text, useTabBarClearance } from '@/components/ui';
 import { GUTTER, SPACING } from '@/constants/spacing';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { useToday } from '@/hooks/useNow';
 import { useOpenDay } from '@/hooks/useOpenDay';
 import { groupBy } from '@/lib/domain/collections';
@@ -70,8 +70,8 @@ export function ConflictList({
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={12}
-      windowSize={5}
+      initialNumToRender={10}
+      windowSize={3}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AddCoverSheet } from '@/components/care/AddCoverSheet';
@@ -36,6 +36,8 @@ export function DayScreen({ date, initialTime }: DayScreenProps): ReactElement {
   const { scrollViewRef, handleTimelineLayout, scrollToTime } = useTimelineScroll(initialTime);
   const [isEditingShift, setIsEditingShift] = useState(false);
   const [gapToCover, setGapToCover] = useState<Conflict | null>(null);
+  // The agenda starts below the timeline, so the first frame does not wait for it.
+  const isAgendaShown = useDeferredValue(true, false);
   const { pickTime } = selection;
   const availability = describeAvailability(selection.instant, context);
 
@@ -86,7 +88,9 @@ export function DayScreen({ date, initialTime }: DayScreenProps): ReactElement {
           onEditShift={editShift}
           onLayout={handleTimelineLayout}
         />
-        <DayAgenda timeline={timeline} onShowConflict={showConflict} onAddCover={setGapToCover} />
+        {isAgendaShown && (
+          <DayAgenda timeline={timeline} onShowConflict={showConflict} onAddCover={setGapToCover} />
+        )}
       </ScrollView>
       {isEditingShift && <ShiftSheet date={date} onClose={() => setIsEditingShift(false)} />}
       {gapToCover && <AddCoverSheet conflict={gapToCover} onClose={() => setGapToCover(null)} />}

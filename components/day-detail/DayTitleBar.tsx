@@ -7,7 +7,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { BackButton } from '@/components/navigation/BackButton';
 import { IconButton, TitleBar } from '@/components/ui';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { useToday } from '@/hooks/useNow';
 import { addDays } from '@/lib/domain/dates';
 import type { LocalDate } from '@/lib/domain/rows';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useFormatter } from '@/hooks/useFormatter';
 import { toMinuteOfDay } from '@/lib/domain/dates';
 import type { LocalTime } from '@/lib/domain/rows';
 

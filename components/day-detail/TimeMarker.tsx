@@ -6,8 +6,8 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/spacing';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useFormatter } from '@/hooks/useFormatter';
 import { MINUTES_PER_DAY, toMinuteOfDay } from '@/lib/domain/dates';
 import type { LocalTime } from '@/lib/domain/rows';
 

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Card, Text, Touchable } from '@/components/ui';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/spacing';
-import { useDeviceLocale } from '@/hooks/useDeviceLocale';
+import { useDeviceLocale } from '@/contexts/LocaleContext';
 import type { DayTimeline } from '@/lib/domain/queries/timeline';
 import type { LocalTime } from '@/lib/domain/rows';
 import { playSelectionHaptic } from '@/lib/haptics';

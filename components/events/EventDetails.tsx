@@ -21,7 +21,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { toEventFields } from '@/lib/domain/commands/eventFields';
 import { listOccurrenceConflicts } from '@/lib/domain/commands/eventPreview';
 import { getPartner } from '@/lib/domain/householdView';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Chip, Column, Row, Text } from '@/components/ui';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useFormatter } from '@/hooks/useFormatter';
 import type { EventTimes } from '@/lib/domain/commands/eventFields';
 import { suggestEventTimes } from '@/lib/domain/commands/eventPreview';
 import type { EventChange } from '@/lib/domain/commands/events';

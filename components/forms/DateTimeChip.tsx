@@ -4,10 +4,9 @@ import { Keyboard } from 'react-native';
 
 import { Button, Chip, Sheet } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
+import { useDeviceLocale, useFormatter } from '@/contexts/LocaleContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useColourScheme, usePalette } from '@/contexts/ThemeContext';
-import { useDeviceLocale } from '@/hooks/useDeviceLocale';
-import { useFormatter } from '@/hooks/useFormatter';
 import type { DateTimePickerProps } from '@/lib/adapters/types';
 import { capitalise, type DateStyle } from '@/lib/formatting/createFormatter';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Divider } from '@/components/ui';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { endsOnNextDate } from '@/lib/domain/dates';
 import { getScheduledMinutes } from '@/lib/domain/queries/shiftLength';
 import type { ShiftPeriod } from '@/lib/domain/rules/shifts';

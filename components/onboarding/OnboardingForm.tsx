@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useDeviceLocale } from '@/hooks/useDeviceLocale';
+import { useDeviceLocale } from '@/contexts/LocaleContext';
 import type { User } from '@/lib/domain/rows';
 import { createOnboardingValues, createProfileSchema } from '@/lib/forms/profileForm';
 

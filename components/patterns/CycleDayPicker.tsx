@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { Card, Row, Text } from '@/components/ui';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/spacing';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { useToday } from '@/hooks/useNow';
 import type { LocalDate } from '@/lib/domain/rows';
 import type { StepType } from '@/lib/forms/patternDraft';

@@ -8,7 +8,7 @@ import { Button, Card, Column, Row, Text, Touchable } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { DAYS_PER_WEEK } from '@/lib/domain/dates';
 import type { Pattern } from '@/lib/domain/rows';
 

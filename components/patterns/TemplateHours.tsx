@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Column, Row, Text } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useFormatter } from '@/hooks/useFormatter';
 import { describeShiftType } from '@/lib/formatting/describeShiftType';
 import type { StepType } from '@/lib/forms/patternDraft';
 

@@ -6,8 +6,8 @@ import { useStore } from 'zustand';
 
 import { Button, ListRow } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useNow';
 import { useRequest } from '@/hooks/useRequest';
 import { type Instant, toLocalDate } from '@/lib/domain/zones';

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { ShiftTile } from '@/components/schedule/ShiftChip';
 import { Card, Column, Divider, Row, Text } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/spacing';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { usePalette } from '@/contexts/ThemeContext';
-import { useFormatter } from '@/hooks/useFormatter';
 import type { MonthlyHours, ShiftTypeHours } from '@/lib/domain/queries/hours';
 
 interface CountTileProps {

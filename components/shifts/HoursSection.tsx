@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptySection } from '@/components/feedback/EmptySection';
 import { Column, IconButton, Row, SectionTitle } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { useToday } from '@/hooks/useNow';
 import { addMonths } from '@/lib/domain/dates';
 import { summarizeHours } from '@/lib/domain/queries/hours';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptySection } from '@/components/feedback/EmptySection';
 import { ShiftTile } from '@/components/schedule/ShiftChip';
 import { ListRow, RowGroup } from '@/components/ui';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/contexts/LocaleContext';
 import type { ShiftType } from '@/lib/domain/rows';
 import { describeShiftType } from '@/lib/formatting/describeShiftType';
 

@@ -17,7 +17,7 @@ import {
 } from '@/components/ui';
 import { GUTTER, SPACING } from '@/constants/spacing';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { useToday } from '@/hooks/useNow';
 import { summarizeHours } from '@/lib/domain/queries/hours';
 import { listOwnPatterns } from '@/lib/domain/queries/patterns';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, type Option, RowGroup, SelectRow } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { NIGHT_SLEEP_MINUTES } from '@/lib/domain/commands/presets';
 import { endsOnNextDate } from '@/lib/domain/dates';
 import type { ShiftTypeValues } from '@/lib/forms/shiftTypeForm';

@@ -15,7 +15,7 @@ import {
 } from '@/components/ui';
 import { GUTTER, SPACING } from '@/constants/spacing';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { useStartSharedEvent } from '@/hooks/useStartSharedEvent';
 import { countMonthsBetween, MINUTE_MS } from '@/lib/domain/dates';
 import { getDuration } from '@/lib/domain/intervals';
@@ -56,6 +56,8 @@ export function AvailabilityList({
       data={stretches}
       keyExtractor={({ start }) => String(start)}
       renderItem={renderStretch}
+      initialNumToRender={8}
+      windowSize={3}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[styles.content, { paddingBottom }]}
       ListHeaderComponent={

@@ -16,7 +16,7 @@ import {
 } from '@/components/ui';
 import { GUTTER, SPACING } from '@/constants/spacing';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
-import { useFormatter } from '@/hooks/useFormatter';
+import { useFormatter } from '@/contexts/LocaleContext';
 import { useNow, useToday } from '@/hooks/useNow';
 import { useStartSharedEvent } from '@/hooks/useStartSharedEvent';
 import { findDayOffStretch } from '@/lib/domain/queries/sharedAvailability';
