@@ -33,7 +33,7 @@ export const API_SERVER = {
   command: [
     `rm -f ${databasePath}*`,
     'poetry run python manage.py migrate --verbosity 0',
-    `poetry run uvicorn config.asgi:application --port ${API_PORT} --lifespan off --log-level warning`,
+    `poetry run uvicorn config.asgi:application --port ${API_PORT} --lifespan off --log-level warning --timeout-keep-alive 600`,
   ].join(' && '),
   env: { DJANGO_SETTINGS_MODULE: 'dev.settings', DATABASE_URL: `sqlite:///${databasePath}` },
   url: `${API_BASE_URL}/health`,
