@@ -70,7 +70,7 @@ test('a long press on the timeline starts a drag', async ({ openPhone }) => {
   await expect(page.getByText('Who is free at 09:30?')).toBeVisible();
 });
 
-test('a change to one day’s times reaches the partner', async ({ openPhone }) => {
+test("a change to one day's times reaches the partner", async ({ openPhone }) => {
   const { ana, luis } = await createCouple();
   await saveLateShift(ana, WEDNESDAY);
   const page = await openPhone(ana, `/day/${WEDNESDAY}`);

@@ -46,7 +46,7 @@ test("the partner's event is view-only", async ({ openPhone }) => {
 
   await getDentist(page).click();
 
-  await expect(page.getByText('This is Luis’s event.')).toBeVisible();
+  await expect(page.getByText("This is Luis's event.")).toBeVisible();
   await expect(page.getByText('Bring the referral')).toBeVisible();
   await expect(page.getByRole('button', { name: /^(Save|Delete event)$/ })).toHaveCount(0);
 });

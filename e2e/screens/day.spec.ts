@@ -53,7 +53,7 @@ test('a crowded, provisional day with long names', async ({ openPhone, captureSc
       buildOwnEvent('Pharmacy', '10:00', '10:15'),
       buildOwnEvent('Haircut', '13:00', '15:00'),
       buildEvent({
-        title: 'Grandma’s birthday',
+        title: "Grandma's birthday",
         ownerId: 'shared',
         requires: 'none',
         allDay: true,

@@ -80,7 +80,7 @@ test("the partner's event", async ({ openPhone, captureScreen, t }) => {
   const date = getDateNextWeek(WEEKDAY.wednesday);
   const meeting = buildEvent({
     ...parseEventTimes(`${date} 12:30`, `${date} 13:30`),
-    title: 'Meeting with Leo’s teacher',
+    title: "Meeting with Leo's teacher",
     note: 'Room 12, through the side gate. Bring the signed form for the trip.',
     ownerId: luis.id,
     requires: 'both',

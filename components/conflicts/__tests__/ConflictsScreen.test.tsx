@@ -86,10 +86,10 @@ test('Move event opens the occurrence in the editor', async () => {
   expect(screen).toHaveSearchParams({ id: DENTIST.id, occurrence: DATE });
 });
 
-test('the partner’s event cannot be moved', async () => {
+test("the partner's event cannot be moved", async () => {
   await renderApp('/conflicts', { rows: OVERLAP_ROWS, userId: LUIS.id });
 
-  expect(screen.getByText('Dentist is during Ana’s shift')).toBeOnTheScreen();
+  expect(screen.getByText("Dentist is during Ana's shift")).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Move event/ })).toBeNull();
 });
 

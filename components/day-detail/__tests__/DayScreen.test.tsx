@@ -57,7 +57,7 @@ describe('who is free', () => {
     ['17:00', 'decrement', '16:45'],
     ['00:00', 'decrement', '00:00'],
     ['23:45', 'increment', '23:45'],
-  ] as const)('from %s, a screen reader’s %s picks %s', async (time, actionName, expected) => {
+  ] as const)("from %s, a screen reader's %s picks %s", async (time, actionName, expected) => {
     await renderApp(`/day/${DATE}?time=${time}`);
 
     adjustTime(actionName);
@@ -91,7 +91,7 @@ describe('who is free', () => {
     expect(screen.getByRole('button', { name: 'Add cover, 19:00–20:00' })).toBeOnTheScreen();
   });
 
-  test('a conflict’s card picks its start', async () => {
+  test("a conflict's card picks its start", async () => {
     await renderApp(`/day/${DATE}?time=08:00`, { rows: GAP_ROWS });
 
     await pressControl(/^Nobody is free/);
@@ -131,7 +131,7 @@ describe('the timeline', () => {
     expect(screen.getByRole('button', { name: /^Start date, Wed 10 Mar/ })).toBeOnTheScreen();
   });
 
-  test('does not let the partner’s shift be edited', async () => {
+  test("does not let the partner's shift be edited", async () => {
     await renderApp(`/day/${DATE}`, { rows: GAP_ROWS });
 
     expect(screen.getByRole('img', { name: 'Luis, Late, 14:00–22:00' })).toBeOnTheScreen();
@@ -204,7 +204,7 @@ describe('a provisional day', () => {
   test('names the partner whose shifts are missing', async () => {
     await renderApp(`/day/${DATE}`, { rows });
 
-    expect(screen.getByText('Luis’s shifts are missing')).toBeOnTheScreen();
+    expect(screen.getByText("Luis's shifts are missing")).toBeOnTheScreen();
   });
 
   test('leads a member without shifts to the No shifts pattern', async () => {

@@ -23,7 +23,7 @@ async function openSheetOnMorningShift(overrides: Partial<Assignment> = {}) {
 test.each([
   [/^Late/, ANA_LATE.id],
   [/^Off/, null],
-])('picking %s replaces a pattern’s shift with a manual one', async (name, shiftTypeId) => {
+])("picking %s replaces a pattern's shift with a manual one", async (name, shiftTypeId) => {
   const { getStoredAssignment } = await openSheetOnMorningShift({ source: 'pattern' });
 
   await pressControl(name, 'radio');

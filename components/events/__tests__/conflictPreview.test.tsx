@@ -104,7 +104,7 @@ test("the partner's event shows its conflict", async () => {
 
   await openEvent(event, { rows: buildShiftRows(LUIS_LATE, '2027-03-03') });
 
-  expect(screen.getByText('This event is during Luis’s shift')).toBeOnTheScreen();
+  expect(screen.getByText("This event is during Luis's shift")).toBeOnTheScreen();
 });
 
 describe('while the partner works during a care need', () => {

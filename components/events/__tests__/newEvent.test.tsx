@@ -167,14 +167,14 @@ describe('people', () => {
   test('an event for the partner warns that only they can change it', async () => {
     await startNewEvent();
 
-    await pressControl('Luis’s', 'radio');
+    await pressControl("Luis's", 'radio');
 
     expect(screen.getByText('Once you save, only Luis can change it.')).toBeOnTheScreen();
   });
 
-  test('an event can be saved as the partner’s', async () => {
+  test("an event can be saved as the partner's", async () => {
     const phone = await startNewEvent();
-    await pressControl('Luis’s', 'radio');
+    await pressControl("Luis's", 'radio');
 
     await pressControl('Save');
 

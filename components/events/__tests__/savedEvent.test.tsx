@@ -187,7 +187,7 @@ describe('a shared event', () => {
     await pressControl('Save');
 
     expect(phone.adapters.toasts).toEqual([
-      { text: 'This event is no longer shared, so you can’t change it' },
+      { text: "This event is no longer shared, so you can't change it" },
     ]);
   });
 });
@@ -205,7 +205,7 @@ describe("the partner's event", () => {
   test('is view-only for its creator too', async () => {
     await openEvent({ ...event, createdBy: ANA.id });
 
-    expect(screen.getByText(/^This is Luis’s event/)).toBeOnTheScreen();
+    expect(screen.getByText(/^This is Luis's event/)).toBeOnTheScreen();
   });
 
   test("follows the partner's edits", async () => {

@@ -61,13 +61,13 @@ test('an event during sleep says when the sleep ends', () => {
   ]);
 });
 
-test('the partner’s overlap names the partner', () => {
+test("the partner's overlap names the partner", () => {
   const descriptions = describeConflicts([[ANA_MORNING, DATE]], {
     members: [LUIS, ANA],
     events: [buildEvent()],
   });
 
-  expect(descriptions).toMatchObject([{ title: 'Dentist is during Ana’s shift' }]);
+  expect(descriptions).toMatchObject([{ title: "Dentist is during Ana's shift" }]);
 });
 
 test.each([

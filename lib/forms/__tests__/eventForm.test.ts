@@ -90,7 +90,7 @@ describe('findEventErrors', () => {
 
   test.each<[string, Partial<EventSettings>]>([
     ['The end must be after the start', { endTime: '10:00' }],
-    ['The last day can’t be before the first', { allDay: true, endDate: '2027-03-02' }],
+    ["The last day can't be before the first", { allDay: true, endDate: '2027-03-02' }],
     ['An event can last 366 days at most', { allDay: true, endDate: '2028-03-03' }],
     [
       'The calendar does not go that far. Pick an earlier end.',
@@ -112,7 +112,7 @@ describe('findEventErrors', () => {
     ['every day can last one day', { endDate: '2027-03-04', ...buildRepeat('daily') }],
     ['every week can last 7 days', { endDate: '2027-03-10', ...buildRepeat('weekly') }],
     ['every month can last 28 days', { endDate: '2027-03-31', ...buildRepeat('monthly') }],
-    ['can’t end before the event starts', buildRepeat('weekly', '2027-03-02')],
+    ["can't end before the event starts", buildRepeat('weekly', '2027-03-02')],
   ])('says "%s" of the repeat', (text, overrides) => {
     expect(findEventErrors(t, buildSettings(overrides), TIME_ZONE).repeat).toContain(text);
   });
