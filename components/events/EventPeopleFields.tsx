@@ -47,6 +47,7 @@ function RequiresField({ value, partner, onChange }: RequiresFieldProps): ReactE
         }))}
         value={shownValue}
         onChange={onChange}
+        isProportional={partner !== null}
       />
     </Field>
   );

@@ -12,6 +12,10 @@ import { Touchable } from './Touchable';
 
 /** A segment cannot widen or wrap, so larger text would only be truncated. */
 const SEGMENT_FONT_SCALE = 1.1;
+/** These bounds keep each of five proportional segments wide enough to tap on a 360-point screen. */
+const MIN_LABEL_LENGTH = 3;
+const MAX_LABEL_LENGTH = 11;
+const PADDING_CHARACTER_COUNT = 4;
 
 export interface Option<Value> {
   value: Value;
@@ -23,7 +27,18 @@ interface SegmentedControlProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Sizes each segment by the length of its label. By default, all have one width. */
+  isProportional?: boolean;
   style?: StyleProp<ViewStyle>;
+}
+
+function getLabelWeight(label: string): number {
+  const length = Math.min(Math.max(label.length, MIN_LABEL_LENGTH), MAX_LABEL_LENGTH);
+  return length + PADDING_CHARACTER_COUNT;
+}
+
+function sumWeights(weights: number[]): number {
+  return weights.reduce((sum, weight) => sum + weight, 0);
 }
 
 export function SegmentedControl<Value extends string>({
@@ -31,12 +46,18 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  isProportional = false,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const palette = usePalette();
   const transitionDuration = useMotionDuration(180);
   const selectedIndex = options.findIndex((option) => option.value === value);
-  const segmentPercent = 100 / options.length;
+  const weights = options.map((option) => (isProportional ? getLabelWeight(option.label) : 1));
+
+  /** Returns the width of the segments from `startIndex` to `endIndex`, which is exclusive. */
+  function getWidth(startIndex: number, endIndex: number): `${number}%` {
+    return `${(100 * sumWeights(weights.slice(startIndex, endIndex))) / sumWeights(weights)}%`;
+  }
 
   function selectValue(selectedValue: Value): void {
     playSelectionHaptic();
@@ -53,9 +74,9 @@ export function SegmentedControl<Value extends string>({
         style={[
           styles.thumbBounds,
           {
-            width: `${segmentPercent}%`,
-            left: `${selectedIndex * segmentPercent}%`,
-            transitionProperty: 'left',
+            width: getWidth(selectedIndex, selectedIndex + 1),
+            left: getWidth(0, selectedIndex),
+            transitionProperty: ['left', 'width'],
             transitionDuration,
           },
         ]}
@@ -69,7 +90,7 @@ export function SegmentedControl<Value extends string>({
           label={option.label}
           aria-checked={index === selectedIndex}
           onPress={() => selectValue(option.value)}
-          style={styles.segment}
+          style={[styles.segment, { width: getWidth(index, index + 1) }]}
         >
           <Text
             variant="secondaryStrong"
@@ -90,7 +111,6 @@ const styles = StyleSheet.create({
   thumbBounds: { position: 'absolute', top: 0, bottom: 0, padding: SPACING.xs },
   thumb: { flex: 1, borderRadius: RADIUS.round },
   segment: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
