@@ -12,36 +12,44 @@ import type { Block } from '@/lib/domain/queries/timeline';
 import type { Member } from '@/lib/domain/rows';
 import type { Occurrence } from '@/lib/domain/rules/occurrences';
 
+import { getTitlePosition } from './weekGeometry';
+
 const BAR_THICKNESS = 7;
 
 interface WeekEventBarProps {
   block: Block<Occurrence>;
   member: Member;
   conflicts: readonly Conflict[];
+  gapBlocks: readonly Block<unknown>[];
 }
 
-/** An event's line of the axis. The title goes before, in or after the bar, wherever is widest. */
-export function WeekEventBar({ block, member, conflicts }: WeekEventBarProps): ReactElement {
+/** An event's line of the axis. The title goes before, inside or after the bar. */
+export function WeekEventBar({
+  block,
+  member,
+  conflicts,
+  gapBlocks,
+}: WeekEventBarProps): ReactElement {
   const { item: occurrence, startMinute, endMinute } = block;
   const { surface } = usePalette();
   const { colour } = useEventAppearance(occurrence, member, conflicts);
   const parts = [
-    { minuteCount: startMinute, textColour: colour, style: styles.before },
+    { position: 'before', minuteCount: startMinute, textColour: colour, style: styles.before },
     {
+      position: 'inside',
       minuteCount: endMinute - startMinute,
       textColour: surface,
       style: [styles.bar, { backgroundColor: colour }],
     },
-    { minuteCount: MINUTES_PER_DAY - endMinute, textColour: colour },
+    { position: 'after', minuteCount: MINUTES_PER_DAY - endMinute, textColour: colour },
   ];
-  const minuteCounts = parts.map(({ minuteCount }) => minuteCount);
-  const titleIndex = minuteCounts.indexOf(Math.max(...minuteCounts));
+  const titlePosition = getTitlePosition(block, gapBlocks);
 
   return (
     <View style={styles.line}>
-      {parts.map(({ minuteCount, textColour, style }, index) => (
-        <View key={index} style={[style, { flex: minuteCount }]}>
-          {index === titleIndex && (
+      {parts.map(({ position, minuteCount, textColour, style }) => (
+        <View key={position} style={[style, { flex: minuteCount }]}>
+          {position === titlePosition && (
             <Text
               variant="caption"
               colour={textColour}

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui';
 import { SPACING } from '@/constants/spacing';
 import { COMPACT_FONT_SCALE } from '@/constants/typography';
 import type { Conflict } from '@/lib/domain/queries/conflicts';
-import type { MemberColumn } from '@/lib/domain/queries/timeline';
+import type { Block, MemberColumn } from '@/lib/domain/queries/timeline';
 
 import { WeekEventBar } from './WeekEventBar';
 import { WeekShiftBar } from './WeekShiftBar';
@@ -16,11 +16,17 @@ const LANE_HEIGHT = 22;
 interface WeekLaneProps {
   column: MemberColumn;
   conflicts: readonly Conflict[];
+  gapBlocks: readonly Block<unknown>[];
   trackWidth: number;
 }
 
 /** One member's shifts on one line, and below them a line for each event. */
-export function WeekLane({ column, conflicts, trackWidth }: WeekLaneProps): ReactElement {
+export function WeekLane({
+  column,
+  conflicts,
+  gapBlocks,
+  trackWidth,
+}: WeekLaneProps): ReactElement {
   const { t } = useTranslation();
   const { member, chip, blocks } = column;
   const shiftBlocks = blocks.flatMap(({ item, ...block }) =>
@@ -50,7 +56,13 @@ export function WeekLane({ column, conflicts, trackWidth }: WeekLaneProps): Reac
         </View>
       )}
       {eventBlocks.map((block, index) => (
-        <WeekEventBar key={index} block={block} member={member} conflicts={conflicts} />
+        <WeekEventBar
+          key={index}
+          block={block}
+          member={member}
+          conflicts={conflicts}
+          gapBlocks={gapBlocks}
+        />
       ))}
     </View>
   );

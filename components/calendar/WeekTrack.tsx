@@ -31,7 +31,13 @@ export function WeekTrack({ timeline, width }: WeekTrackProps): ReactElement {
       {renderBands(gapBlocks, { backgroundColor: tints.danger.fill })}
       <HourLines />
       {columns.map((column) => (
-        <WeekLane key={column.member.id} column={column} conflicts={conflicts} trackWidth={width} />
+        <WeekLane
+          key={column.member.id}
+          column={column}
+          conflicts={conflicts}
+          gapBlocks={gapBlocks}
+          trackWidth={width}
+        />
       ))}
       {renderBands(gapBlocks, { borderWidth: 1.5, borderColor: tints.danger.foreground })}
     </View>
