@@ -2,23 +2,29 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice } from '@/components/ui';
-import { CONFLICT_HORIZON_DAYS } from '@/constants/limits';
+import { Button, FieldError, Notice } from '@/components/ui';
+import { CONFLICT_HORIZON_DAYS, LIMITS } from '@/constants/limits';
+import { findRangeError, isApplicable, type PatternDraft } from '@/lib/forms/patternDraft';
 
 import { usePatternPreview } from './PatternPreviewContext';
 
 interface ApplyFooterProps {
-  isDisabled: boolean;
+  draft: PatternDraft;
+  isSubmitting: boolean;
   onApply: () => void;
 }
 
-/** The Apply button, under the number of conflicts that it would add. */
-export function ApplyFooter({ isDisabled, onApply }: ApplyFooterProps): ReactElement {
+/** The Apply button, under the error that disables it or the number of conflicts that it would add. */
+export function ApplyFooter({ draft, isSubmitting, onApply }: ApplyFooterProps): ReactElement {
   const { t } = useTranslation();
   const preview = usePatternPreview();
   const conflictCount = preview?.addedConflictCount ?? 0;
+  const error = findRangeError(draft);
   return (
     <>
+      {error && (
+        <FieldError message={t(`patterns.errors.${error}`, { count: LIMITS.patternRangeDays })} />
+      )}
       {conflictCount > 0 && (
         <Notice
           icon={TriangleAlert}
@@ -32,7 +38,7 @@ export function ApplyFooter({ isDisabled, onApply }: ApplyFooterProps): ReactEle
         size="large"
         label={preview ? t('patterns.applyTo', { count: preview.dayCount }) : t('patterns.apply')}
         onPress={onApply}
-        isDisabled={isDisabled}
+        isDisabled={!isApplicable(draft) || isSubmitting}
       />
     </>
   );

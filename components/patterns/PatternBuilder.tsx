@@ -20,7 +20,6 @@ import { toIsoInstant } from '@/lib/domain/zones';
 import {
   changeSteps,
   createPatternDraft,
-  isApplicable,
   type PatternTemplate,
   selectStartStep,
   selectTemplate,
@@ -117,7 +116,8 @@ export function PatternBuilder({
         title={savedPattern?.name ?? t('patterns.builderTitle')}
         footer={
           <ApplyFooter
-            isDisabled={!isApplicable(draft) || formState.isSubmitting}
+            draft={draft}
+            isSubmitting={formState.isSubmitting}
             onApply={() => submitPattern('applyPattern')}
           />
         }

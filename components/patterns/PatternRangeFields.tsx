@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateTimeRow } from '@/components/forms/DateTimeRow';
-import { Field, RowGroup, SegmentedControl } from '@/components/ui';
-import { LIMITS } from '@/constants/limits';
-import { findRangeError, moveStartDate, type PatternDraft } from '@/lib/forms/patternDraft';
+import { RowGroup, SegmentedControl } from '@/components/ui';
+import { moveStartDate, type PatternDraft } from '@/lib/forms/patternDraft';
 
 interface PatternRangeFieldsProps {
   draft: PatternDraft;
@@ -15,31 +14,24 @@ interface PatternRangeFieldsProps {
 export function PatternRangeFields({ draft, onChange }: PatternRangeFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { range, keepManualEdits } = draft;
-  const error = findRangeError(draft);
   return (
     <>
-      <Field
-        error={
-          error ? t(`patterns.errors.${error}`, { count: LIMITS.patternRangeDays }) : undefined
-        }
-      >
-        <RowGroup>
-          <DateTimeRow
-            mode="date"
-            dateStyle="weekdayDayMonthYear"
-            label={t('common.starts')}
-            value={range.from}
-            onChange={(from) => onChange(moveStartDate(draft, from))}
-          />
-          <DateTimeRow
-            mode="date"
-            dateStyle="weekdayDayMonthYear"
-            label={t('common.ends')}
-            value={range.to}
-            onChange={(to) => onChange({ ...draft, range: { ...range, to } })}
-          />
-        </RowGroup>
-      </Field>
+      <RowGroup>
+        <DateTimeRow
+          mode="date"
+          dateStyle="weekdayDayMonthYear"
+          label={t('common.starts')}
+          value={range.from}
+          onChange={(from) => onChange(moveStartDate(draft, from))}
+        />
+        <DateTimeRow
+          mode="date"
+          dateStyle="weekdayDayMonthYear"
+          label={t('common.ends')}
+          value={range.to}
+          onChange={(to) => onChange({ ...draft, range: { ...range, to } })}
+        />
+      </RowGroup>
       <SegmentedControl
         label={t('patterns.overwrite.title')}
         options={[

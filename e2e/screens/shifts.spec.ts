@@ -76,7 +76,7 @@ test('a pattern from a preset', async ({ openPhone, captureScreen, t }) => {
 
   await page.getByRole('checkbox').nth(2).click();
   await pickDateTime(page, t('common.ends'), addDays(getToday(), -1), t('common.done'));
-  await expect(page.getByText(t('patterns.errors.endBeforeStart'))).toBeVisible();
+  await expect(page.getByText(t('patterns.errors.endBeforeStart'))).toBeInViewport();
   await expect(page.getByRole('button', { name: t('patterns.apply'), exact: true })).toBeDisabled();
   await captureScreen(page, 'patterns-selected-day-and-error');
 });
