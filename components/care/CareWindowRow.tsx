@@ -17,12 +17,12 @@ export function CareWindowRow({ window, onPress }: CareWindowRowProps): ReactEle
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { icon, tint } = WINDOW_APPEARANCE[getWindowEntity(window)];
+  const description = describeCareWindow(t, formatter, window);
   return (
     <ListRow
       leading={<IconDisc icon={icon} tint={window.active ? tint : 'neutral'} />}
       title={getWindowName(window)}
-      subtitle={describeCareWindow(t, formatter, window)}
-      value={window.active ? undefined : t('care.paused')}
+      subtitle={window.active ? description : `${description}\n${t('care.paused')}`}
       onPress={onPress}
     />
   );
