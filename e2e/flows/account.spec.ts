@@ -52,7 +52,7 @@ test('an invite code works as people type it', async ({ openPhone }) => {
   await expect(getTodayCell(page)).toHaveAccessibleName(/Ana: Morning/);
 });
 
-test('Full household', async ({ openPhone }) => {
+test('a full household refuses a third user', async ({ openPhone }) => {
   const { ana } = await createCouple();
   const page = await openPhone(await signUp());
   await enterProfile(page, 'Marta');
@@ -62,7 +62,7 @@ test('Full household', async ({ openPhone }) => {
   await expect(page.getByRole('alert')).toHaveText('Household already has two members');
 });
 
-test('Account deletion', async ({ openPhone }) => {
+test('account deletion signs out and leads to an empty onboarding', async ({ openPhone }) => {
   const ana = await createSoleMember();
   await saveShiftToday(ana, 'Morning');
   const page = await openPhone(ana, '/settings');

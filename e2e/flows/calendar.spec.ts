@@ -2,17 +2,13 @@ import type { Locator, Page } from '@playwright/test';
 
 import { buildPattern, buildShift, buildShiftType } from '@/dev/factories';
 import { addDays, addMonths, createRange, getMonthRange, listDates } from '@/lib/domain/dates';
-import type { Formatter } from '@/lib/formatting/createFormatter';
 
+import { getDayCell } from '../support/controls';
 import { getToday } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 import { createCouple, createSoleMember, saveRows } from '../support/members';
 
-function locateDay(page: Page, formatter: Formatter, date: string): Locator {
-  return page.getByRole('button', { name: formatter.formatDate(date, 'spoken') });
-}
-
-function locateButton(page: Page, name: string): Locator {
+function getButton(page: Page, name: string): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
@@ -27,12 +23,12 @@ function listFirstDatesOfMonth(dayCount: number): string[] {
   return listDates(createRange(getMonthRange(getToday()).from, dayCount));
 }
 
-test('holidays shown', async ({ openPhone, formatter }) => {
+test("holidays are shown for the member's country", async ({ openPhone, formatter }) => {
   const newYear = `${getToday().slice(0, 4)}-01-01`;
 
   const page = await openPhone(await createSoleMember({ country: 'ES' }), `/?date=${newYear}`);
 
-  const day = locateDay(page, formatter, newYear);
+  const day = getDayCell(page, formatter, newYear);
   await expect(day).toHaveAccessibleName(/Holiday: New Year's Day/);
   await expect(day.locator('svg')).toBeVisible();
 });
@@ -41,14 +37,14 @@ test('twelve shifts of two types take at most 17 taps', async ({ openPhone, form
   const ana = await createSoleMember();
   await saveRows(ana, { shiftTypes: [...buildShiftTypes()] });
   const page = await openPhone(ana);
-  const days = listFirstDatesOfMonth(12).map((date) => locateDay(page, formatter, date));
+  const days = listFirstDatesOfMonth(12).map((date) => getDayCell(page, formatter, date));
   const tapTargets = [
-    locateButton(page, 'Add'),
+    getButton(page, 'Add'),
     page.getByRole('button', { name: 'Assign shift' }),
     ...days.slice(0, 6),
     page.getByRole('radio', { name: 'Night' }),
     ...days.slice(6),
-    locateButton(page, 'Done'),
+    getButton(page, 'Done'),
   ];
 
   for (const target of tapTargets) await target.tap();
@@ -69,16 +65,16 @@ test('undo restores the earlier assignments on both phones', async ({ openPhone,
   });
   const luisPage = await openPhone(luis);
   const anaPage = await openPhone(ana, '/edit/assign');
-  await locateDay(anaPage, formatter, nightDate).tap();
-  await locateDay(anaPage, formatter, blankDate).tap();
+  await getDayCell(anaPage, formatter, nightDate).tap();
+  await getDayCell(anaPage, formatter, blankDate).tap();
   await expect(luisPage.getByRole('button', { name: 'Ana: Morning' })).toHaveCount(2);
-  await locateButton(anaPage, 'Done').tap();
+  await getButton(anaPage, 'Done').tap();
 
-  await locateButton(anaPage, 'Undo').tap();
+  await getButton(anaPage, 'Undo').tap();
 
   for (const page of [anaPage, luisPage]) {
-    await expect(locateDay(page, formatter, nightDate)).toHaveAccessibleName(/Ana: Night/);
-    await expect(locateDay(page, formatter, blankDate)).not.toHaveAccessibleName(/Ana:/);
+    await expect(getDayCell(page, formatter, nightDate)).toHaveAccessibleName(/Ana: Night/);
+    await expect(getDayCell(page, formatter, blankDate)).not.toHaveAccessibleName(/Ana:/);
   }
 });
 
@@ -93,17 +89,18 @@ test('extending a pattern continues its cycle', async ({ openPhone, formatter })
   await saveRows(ana, { shiftTypes: [morning, night], patterns: [pattern] });
   const anaPage = await openPhone(ana);
 
-  await locateButton(anaPage, 'Extend').tap();
+  await getButton(anaPage, 'Extend').tap();
 
   const laterNightDate = addDays(getToday(), 301);
   const luisPage = await openPhone(luis, `/?date=${laterNightDate}`);
-  await expect(locateDay(luisPage, formatter, laterNightDate)).toHaveAccessibleName(/Ana: Night/);
-  await expect(locateButton(anaPage, 'Extend')).toBeHidden();
+  await expect(getDayCell(luisPage, formatter, laterNightDate)).toHaveAccessibleName(/Ana: Night/);
+  await expect(getButton(anaPage, 'Extend')).toBeHidden();
 });
 
 test('a swipe to the left shows the next month', async ({ openPhone, formatter }) => {
   const page = await openPhone(await createSoleMember());
-  const { y } = (await locateDay(page, formatter, getToday()).boundingBox())!;
+  const firstDayCell = getDayCell(page, formatter, getMonthRange(getToday()).from);
+  const { y } = (await firstDayCell.boundingBox())!;
   const session = await page.context().newCDPSession(page);
 
   // Playwright's touchscreen can only tap.

@@ -1,4 +1,5 @@
 import { createDemoHousehold } from '../screens/demoHousehold';
+import { getDayCell } from '../support/controls';
 import { getDateNextWeek, WEEKDAY } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 
@@ -9,7 +10,7 @@ test('three taps take a red day to green with a recent caregiver', async ({
   const { ana } = await createDemoHousehold();
   const date = getDateNextWeek(WEEKDAY.wednesday);
   const page = await openPhone(ana, `/?date=${date}`);
-  const dayCell = page.getByRole('button', { name: formatter.formatDate(date, 'spoken') });
+  const dayCell = getDayCell(page, formatter, date);
   await expect(dayCell).toHaveAccessibleName(/not covered/);
 
   await dayCell.click();

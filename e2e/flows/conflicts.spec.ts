@@ -1,3 +1,4 @@
+import { getDayCell } from '../support/controls';
 import { getDateNextWeek, WEEKDAY } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 import type { TestMember } from '../support/members';
@@ -10,10 +11,10 @@ async function fetchConflictStates(member: TestMember): Promise<string[]> {
   return conflicts.map(({ state }) => state);
 }
 
-test('Uncovered care window', async ({ openPhone, formatter }) => {
+test('an uncovered care window is a conflict and a red day', async ({ openPhone, formatter }) => {
   const { ana } = await createCoupleWithGap(WEDNESDAY);
   const page = await openPhone(ana, `/?date=${WEDNESDAY}`);
-  const dayCell = page.getByRole('button', { name: formatter.formatDate(WEDNESDAY, 'spoken') });
+  const dayCell = getDayCell(page, formatter, WEDNESDAY);
 
   await expect(dayCell).toHaveAccessibleName(/not covered/);
   await page.getByRole('tab', { name: 'Conflicts, 1 open' }).click();
@@ -22,10 +23,13 @@ test('Uncovered care window', async ({ openPhone, formatter }) => {
   await expect(page.getByRole('button', { name })).toBeVisible();
 });
 
-test('Coverage restored', async ({ openPhone, formatter }) => {
+test('coverage is restored when the partner takes the day off', async ({
+  openPhone,
+  formatter,
+}) => {
   const { ana, luis } = await createCoupleWithGap(WEDNESDAY);
   const page = await openPhone(ana, `/?date=${WEDNESDAY}`);
-  const dayCell = page.getByRole('button', { name: formatter.formatDate(WEDNESDAY, 'spoken') });
+  const dayCell = getDayCell(page, formatter, WEDNESDAY);
   const partnerPage = await openPhone(luis, `/day/${WEDNESDAY}`);
   await expect(dayCell).toHaveAccessibleName(/not covered/);
 

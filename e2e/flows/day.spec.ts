@@ -20,7 +20,7 @@ async function locateTime(page: Page, time: string): Promise<[number, number]> {
   return [x + width / 3, y + (height * toMinuteOfDay(time)) / MINUTES_PER_DAY];
 }
 
-test('Night shift spans midnight', async ({ openPhone }) => {
+test('a night shift spans midnight', async ({ openPhone }) => {
   const page = await openPhone(await createSoleMember(), `/day/${getDateNextWeek(WEEKDAY.monday)}`);
   await page.getByRole('button', { name: /^My shift/ }).click();
   await page.getByRole('button', { name: 'New shift type' }).click();
@@ -37,7 +37,7 @@ test('Night shift spans midnight', async ({ openPhone }) => {
   await expect(page.getByRole('img', { name: /^Ana, Night, 00:00–06:00/ })).toBeVisible();
 });
 
-test('Who is free', async ({ openPhone }) => {
+test('who is free names only the member who is not busy', async ({ openPhone }) => {
   const { ana } = await createCouple();
   await saveLateShift(ana, WEDNESDAY);
   const page = await openPhone(ana, `/day/${WEDNESDAY}`);

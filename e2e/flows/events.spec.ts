@@ -67,7 +67,7 @@ test('editing one occurrence leaves the rest of the series', async ({ openPhone 
   await expect(getDentist(partnerPage)).toHaveAccessibleName(/10:00–11:00/);
 });
 
-test('Undo brings a deleted event back on both phones', async ({ openPhone }) => {
+test('undo restores a deleted event on both phones', async ({ openPhone }) => {
   const { ana, luis } = await createCouple();
   await saveDentist(ana);
   const page = await openPhone(ana, `/day/${TUESDAY}`);

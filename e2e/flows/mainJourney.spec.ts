@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Formatter } from '@/lib/formatting/createFormatter';
 
-import { pickDateTime } from '../support/controls';
+import { getDayCell, pickDateTime } from '../support/controls';
 import { getDateNextWeek, getToday, WEEKDAY } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 import { createEmail } from '../support/members';
@@ -32,7 +32,7 @@ async function showDayCell(page: Page, formatter: Formatter, date: string) {
   if (formatter.formatDate(date, 'month') !== formatter.formatDate(getToday(), 'month')) {
     await page.getByRole('button', { name: 'Next month' }).click();
   }
-  return page.getByRole('button', { name: formatter.formatDate(date, 'spoken') });
+  return getDayCell(page, formatter, date);
 }
 
 test('two people enter their rotations and see the same answers', async ({

@@ -8,7 +8,7 @@ import { getBanner, readRecording } from '../support/notifications';
 const TUESDAY = getDateNextWeek(WEEKDAY.tuesday);
 const NEW_EVENT_PATH = `/edit/event?date=${TUESDAY}&time=10:00`;
 
-test('Self overlap', async ({ openPhone }) => {
+test('a self overlap is listed and notified', async ({ openPhone }) => {
   const ana = await createSoleMember();
   const morning = buildShiftType({ ownerId: ana.id, start: '08:00', end: '15:00' });
   await saveRows(ana, { shiftTypes: [morning], assignments: [buildShift(morning, TUESDAY)] });
@@ -24,7 +24,7 @@ test('Self overlap', async ({ openPhone }) => {
   await expect(page.getByRole('button', { name: /^Dentist is during your shift/ })).toBeVisible();
 });
 
-test('Reminder', async ({ openPhone }) => {
+test('a reminder arrives 10 minutes before the start', async ({ openPhone }) => {
   const page = await openPhone(await createSoleMember(), 'about:blank');
   await page.clock.install();
   await page.goto(NEW_EVENT_PATH);
@@ -37,6 +37,7 @@ test('Reminder', async ({ openPhone }) => {
   const dueAt = parseLocal(`${TUESDAY} 09:50`);
 
   await page.clock.pauseAt(dueAt - 1000);
+  expect((await readRecording(page)).delivered).toEqual([]);
   await page.clock.runFor(1000);
 
   await expect(getBanner(page, 'Dentist')).toBeVisible();

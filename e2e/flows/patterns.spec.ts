@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildAssignment, buildShiftType } from '@/dev/factories';
 import { addMonths, createRange, listDates } from '@/lib/domain/dates';
 
-import { pickDateTime } from '../support/controls';
+import { getDayCell, pickDateTime } from '../support/controls';
 import { getToday } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 import { createSoleMember, saveRows, type TestMember } from '../support/members';
@@ -36,10 +36,6 @@ async function buildAndApplyPattern(page: Page) {
   await applyToMarch(page);
 }
 
-function getDayCell(page: Page, formatter, date: string) {
-  return page.getByRole('button', { name: formatter.formatDate(date, 'spoken') });
-}
-
 async function expectMarchShifts(page: Page, formatter, names: string[]) {
   for (const [index, name] of names.entries()) {
     const cell = getDayCell(page, formatter, MARCH_DATES[index]);
@@ -52,7 +48,10 @@ async function fetchAssignments(member: TestMember) {
   return assignments.filter(({ deleted }) => !deleted);
 }
 
-test('Pattern application', async ({ openPhone, formatter }) => {
+test('pattern application repeats the steps from the start date', async ({
+  openPhone,
+  formatter,
+}) => {
   const { ana } = await createMemberWithShiftTypes();
   const page = await openPhone(ana, `/?date=${FIRST_OF_MARCH}`);
 
@@ -63,7 +62,7 @@ test('Pattern application', async ({ openPhone, formatter }) => {
   await expect.poll(() => fetchAssignments(ana)).toHaveLength(8);
 });
 
-test('Manual edits survive', async ({ openPhone, formatter }) => {
+test('manual edits survive a reapplied pattern', async ({ openPhone, formatter }) => {
   const { ana } = await createMemberWithShiftTypes();
   const page = await openPhone(ana, `/?date=${FIRST_OF_MARCH}`);
   await buildAndApplyPattern(page);

@@ -24,7 +24,7 @@ async function addEvent(page: Page, title: string): Promise<void> {
   await saveTitle(page, title);
 }
 
-test('Offline sync', async ({ openPhone }) => {
+test('offline sync sends an event to the partner after reconnecting', async ({ openPhone }) => {
   const { ana, luis } = await createCouple();
   const page = await openPhone(ana, DAY_PATH);
   const partnerPage = await openPhone(luis, DAY_PATH);
@@ -40,7 +40,7 @@ test('Offline sync', async ({ openPhone }) => {
   await expect(getOfflineBanner(page)).toBeHidden();
 });
 
-test("Partner's newer change kept", async ({ openPhone }) => {
+test("the partner's newer change is kept, with a toast", async ({ openPhone }) => {
   const { ana, luis } = await createCouple();
   const times = parseEventTimes(`${TUESDAY} 10:00`, `${TUESDAY} 11:00`);
   const event = buildEvent({ ...times, ownerId: 'shared' });

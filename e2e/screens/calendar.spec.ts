@@ -1,6 +1,7 @@
 import { buildCareNeed, buildPattern } from '@/dev/factories';
 import { addDays, addMonths, listMonthWeeks } from '@/lib/domain/dates';
 
+import { getDayCell } from '../support/controls';
 import { getDateNextWeek, getToday, WEEKDAY } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 import { createCouple, createSoleMember, saveRows } from '../support/members';
@@ -81,7 +82,7 @@ test('bulk assignment', async ({ openPhone, captureScreen, t, formatter }) => {
   const { ana } = await createDemoHousehold();
   const date = getDateNextWeek(WEEKDAY.thursday);
   const page = await openPhone(ana, `/edit/assign?date=${date}`);
-  await page.getByRole('button', { name: formatter.formatDate(date, 'spoken') }).click();
+  await getDayCell(page, formatter, date).click();
   await expect(page.getByText(t('calendar.assign.changed', { count: 1 }))).toBeVisible();
   await captureScreen(page, 'calendar-assign');
 });

@@ -1,4 +1,10 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+
+import type { Formatter } from '@/lib/formatting/createFormatter';
+
+export function getDayCell(page: Page, formatter: Formatter, date: string): Locator {
+  return page.getByRole('button', { name: formatter.formatDate(date, 'spoken') });
+}
 
 /** Opens the date or time chip labelled `label` and sets `value` (`YYYY-MM-DD` or `HH:mm`). */
 export async function pickDateTime(

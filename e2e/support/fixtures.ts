@@ -90,6 +90,8 @@ export const test = base.extend<Fixtures>({
       await page.screenshot({
         path: `screenshots/${directory}/${name}.png`,
         animations: 'disabled',
+        // Expo's dev server shows this badge while it builds a bundle for any page.
+        style: '.__expo_fast_refresh { display: none !important; }',
       });
       expect.soft(await listSeriousViolations(page), `axe violations of "${name}"`).toEqual([]);
     });
