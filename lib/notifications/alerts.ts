@@ -27,7 +27,7 @@ export type AlertSubject =
   | { category: 'conflicts'; conflict: Conflict }
   | { category: 'partnerChanges'; partner: Member; date: LocalDate };
 
-/** Two alerts with one key say the same thing. Moving an event changes the key of its reminder. */
+/** Two alerts with one key are duplicates. Moving an event changes the key of its reminder. */
 export function getAlertKey({ category, refId, date, dueAt }: RaisedAlert): string {
   return [category, refId, category === 'reminders' ? dueAt : date].join('|');
 }

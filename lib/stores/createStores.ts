@@ -50,7 +50,7 @@ export interface PreferencesState {
   extensionReminderDate: LocalDate | null;
 }
 
-/** One thing that the user is told. Several can share a notification. */
+/** One message to the user. Several can share a notification. */
 export interface Alert {
   category: 'reminders' | 'conflicts' | 'partnerChanges';
   /** The event's id, the conflict's fingerprint or the partner's id. */
