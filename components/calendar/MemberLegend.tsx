@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { MemberAvatar } from '@/components/schedule/MemberAvatar';
 import { Row, Text } from '@/components/ui';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
+import { getFirstName } from '@/lib/formatting/getFirstName';
 
 /** Names the members' colours, in the order of their chips. */
 export function MemberLegend(): ReactElement {
@@ -19,7 +20,7 @@ export function MemberLegend(): ReactElement {
             maxFontSizeMultiplier={1.1}
             style={styles.shrinkable}
           >
-            {member.displayName}
+            {getFirstName(member)}
           </Text>
         </Row>
       ))}

@@ -8,18 +8,13 @@ import { canChangeOwner } from '@/lib/domain/commands/events';
 import { getPartner } from '@/lib/domain/householdView';
 import type { CalendarEvent, Member } from '@/lib/domain/rows';
 import { SHARED_OWNER_ID } from '@/lib/domain/rules/participants';
+import { getFirstName } from '@/lib/formatting/getFirstName';
 import type { EventSettings } from '@/lib/forms/eventForm';
 
 type Requires = EventSettings['requires'];
 
 const COUPLE_REQUIREMENTS: Requires[] = ['me', 'partner', 'both', 'either', 'none'];
 const SOLE_MEMBER_REQUIREMENTS: Requires[] = ['me', 'none'];
-
-/** A segment has room for one word. */
-function getFirstName({ displayName }: Member): string {
-  const [firstName = displayName] = displayName.split(' ');
-  return firstName;
-}
 
 interface RequiresFieldProps {
   value: Requires;
