@@ -6,10 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { ShiftChip } from '@/components/schedule/ShiftChip';
 import { Card, Icon, Notice, Row, Text } from '@/components/ui';
-import { RADIUS, SPACING } from '@/constants/spacing';
+import { SPACING } from '@/constants/spacing';
 import { useHouseholdView } from '@/contexts/HouseholdViewContext';
 import { useFormatter } from '@/contexts/LocaleContext';
-import { usePalette } from '@/contexts/ThemeContext';
 import type { PatternPreview } from '@/lib/domain/commands/patterns';
 import { DAYS_PER_WEEK, getDayOfMonth } from '@/lib/domain/dates';
 import { capitalise } from '@/lib/formatting/createFormatter';
@@ -25,7 +24,6 @@ const PreviewDay = memo(function PreviewDay({
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { colour } = useHouseholdView().user;
-  const backgroundColor = usePalette().surface;
   const shiftType = chip === 'off' ? null : chip;
   const label = t(isKeptManualEdit ? 'patterns.preview.keptDay' : 'patterns.preview.day', {
     date: formatDate(date),
@@ -34,15 +32,11 @@ const PreviewDay = memo(function PreviewDay({
 
   return (
     <View accessible role="img" aria-label={label} style={[gridStyles.cell, styles.day]}>
-      <Text variant="caption" isCentred>
-        {getDayOfMonth(date)}
-      </Text>
+      <Row style={styles.date}>
+        <Text variant="caption">{getDayOfMonth(date)}</Text>
+        {isKeptManualEdit && <Icon icon={Pencil} size={10} strokeWidth={2.5} />}
+      </Row>
       <ShiftChip shiftType={shiftType} memberColour={colour} />
-      {isKeptManualEdit && (
-        <View style={[styles.keptMarker, { backgroundColor }]}>
-          <Icon icon={Pencil} size={10} strokeWidth={2.5} />
-        </View>
-      )}
     </View>
   );
 });
@@ -98,12 +92,6 @@ export const PatternPreviewCard = memo(function PatternPreviewCard(): ReactEleme
 const styles = StyleSheet.create({
   days: { rowGap: SPACING.sm },
   day: { gap: 2 },
+  date: { justifyContent: 'center', gap: 2 },
   weekdays: { flexDirection: 'row', width: '100%', marginBottom: -SPACING.sm },
-  keptMarker: {
-    position: 'absolute',
-    right: -1,
-    bottom: -3,
-    padding: 2,
-    borderRadius: RADIUS.round,
-  },
 });
