@@ -1,6 +1,6 @@
-import { createDemoHousehold } from '../screens/demoHousehold';
 import { getDayCell } from '../support/controls';
 import { getDateNextWeek, WEEKDAY } from '../support/dates';
+import { createDemoHousehold } from '../support/demoHousehold';
 import { expect, test } from '../support/fixtures';
 
 test('three taps take a red day to green with a recent caregiver', async ({

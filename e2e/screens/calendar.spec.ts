@@ -3,10 +3,9 @@ import { addDays, addMonths, listMonthWeeks } from '@/lib/domain/dates';
 
 import { getDayCell } from '../support/controls';
 import { getDateNextWeek, getToday, WEEKDAY } from '../support/dates';
+import { createDemoHousehold } from '../support/demoHousehold';
 import { expect, test } from '../support/fixtures';
 import { createCouple, createSoleMember, saveRows } from '../support/members';
-
-import { createDemoHousehold } from './demoHousehold';
 
 const LONG_NAMES = [
   { displayName: 'María de los Ángeles Fernández' },

@@ -2,10 +2,9 @@ import { buildCaregiverWindow, buildCareNeed } from '@/dev/factories';
 import { addDays } from '@/lib/domain/dates';
 
 import { getDateNextWeek, getToday, WEEKDAY } from '../support/dates';
+import { createDemoHousehold } from '../support/demoHousehold';
 import { expect, test } from '../support/fixtures';
 import { createSoleMember, saveRows } from '../support/members';
-
-import { createDemoHousehold } from './demoHousehold';
 
 test('the Care tab of a new household', async ({ openPhone, captureScreen, t }) => {
   const page = await openPhone(await createSoleMember(), '/care');

@@ -1,9 +1,8 @@
 import { CONFLICT_HORIZON_DAYS } from '@/constants/limits';
 
+import { createDemoHousehold } from '../support/demoHousehold';
 import { expect, test } from '../support/fixtures';
 import { createSoleMember } from '../support/members';
-
-import { createDemoHousehold } from './demoHousehold';
 
 test('open and acknowledged conflicts', async ({ openPhone, captureScreen, t }) => {
   const { ana } = await createDemoHousehold();

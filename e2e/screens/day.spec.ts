@@ -2,11 +2,10 @@ import { buildCareNeed, buildEvent, parseEventTimes } from '@/dev/factories';
 import { addDays } from '@/lib/domain/dates';
 
 import { getDateNextWeek, getToday, WEEKDAY } from '../support/dates';
+import { createDemoHousehold } from '../support/demoHousehold';
 import { expect, test } from '../support/fixtures';
 import { createCouple, createSoleMember, saveRows } from '../support/members';
 import { saveLateShift } from '../support/schedules';
-
-import { createDemoHousehold } from './demoHousehold';
 
 const WEDNESDAY = getDateNextWeek(WEEKDAY.wednesday);
 const SATURDAY = getDateNextWeek(WEEKDAY.saturday);

@@ -4,10 +4,9 @@ import { buildEvent, parseEventTimes } from '@/dev/factories';
 
 import { pickDateTime } from '../support/controls';
 import { getDateNextWeek, WEEKDAY } from '../support/dates';
+import { createDemoHousehold } from '../support/demoHousehold';
 import { expect, test } from '../support/fixtures';
 import { createSoleMember, saveRows } from '../support/members';
-
-import { createDemoHousehold } from './demoHousehold';
 
 const LONG_NAME = 'Maximiliano Fernández de Ayala';
 

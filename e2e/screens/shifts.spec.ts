@@ -3,10 +3,9 @@ import { addDays } from '@/lib/domain/dates';
 
 import { pickDateTime } from '../support/controls';
 import { getToday } from '../support/dates';
+import { createDemoHousehold } from '../support/demoHousehold';
 import { expect, test } from '../support/fixtures';
 import { createSoleMember, saveRows } from '../support/members';
-
-import { createDemoHousehold } from './demoHousehold';
 
 test('a first shift type', async ({ openPhone, captureScreen, t }) => {
   const page = await openPhone(await createSoleMember(), '/shifts');

@@ -11,8 +11,8 @@ import { addDays, createRange, listDates } from '@/lib/domain/dates';
 import type { ShiftType } from '@/lib/domain/rows';
 import { toInstant, toIsoInstant } from '@/lib/domain/zones';
 
-import { getDateNextWeek, WEEKDAY } from '../support/dates';
-import { createCouple, saveRows, type TestMember } from '../support/members';
+import { getDateNextWeek, WEEKDAY } from './dates';
+import { createCouple, saveRows, type TestMember } from './members';
 
 const DAYS_BEFORE_NEXT_WEEK = 42;
 const ROTATION_DAY_COUNT = 168;
