@@ -1,7 +1,5 @@
 /** Caches every result of `compute`. Use it only where the set of keys is bounded. */
-export function memoize<Key extends string | number, Result>(
-  compute: (key: Key) => Result,
-): (key: Key) => Result {
+export function memoize<Key, Result>(compute: (key: Key) => Result): (key: Key) => Result {
   const results = new Map<Key, Result>();
   return (key) => {
     let result = results.get(key);

@@ -8,6 +8,7 @@ import {
   type Interval,
   subtractIntervals,
 } from '../intervals';
+import { memoize, memoizeByIdentity } from '../memoize';
 import type { ConflictRow, LocalDate, Member } from '../rows';
 import { getRangeInterval, toLocalDate } from '../zones';
 
@@ -38,12 +39,13 @@ export function listGaps(
   period: Interval,
   members: readonly Member[],
 ): Interval[] {
-  const busyByMember = members.map(({ id }) =>
-    listBusyPeriods(schedule, id, period).filter(preventsChildcare),
-  );
-  return intersectIntervals(period, busyByMember).flatMap((interval) =>
-    subtractIntervals(interval, listCaregiverPeriods(schedule, interval)),
-  );
+  let gaps = [{ start: period.start, end: period.end }];
+  for (const { id } of members) {
+    gaps = gaps.flatMap((gap) =>
+      clipIntervals(listBusyPeriods(schedule, id, gap).filter(preventsChildcare), gap),
+    );
+  }
+  return gaps.flatMap((gap) => subtractIntervals(gap, listCaregiverPeriods(schedule, gap)));
 }
 
 function listMemberIds(schedule: Schedule): string[] {
@@ -125,14 +127,20 @@ function groupViolations(violations: Violation[], timeZone: string): DetectedCon
   return Array.from(conflicts.values());
 }
 
+/** The month, the 60-day list and Day detail overlap, so they share the checks of one schedule. */
+const getChecker = memoizeByIdentity((schedule: Schedule) =>
+  memoize((source: Violation['source']) =>
+    source.kind === 'event' ? checkOccurrence(schedule, source) : checkCarePeriod(schedule, source),
+  ),
+);
+
 /** Returns the conflicts dated within `range`, sorted by start. */
 export function detectConflicts(schedule: Schedule, range: DateRange): DetectedConflict[] {
   const { timeZone } = schedule.household;
   const interval = getRangeInterval(range, timeZone);
-  const violations = [
-    ...listCarePeriods(schedule, interval).flatMap((period) => checkCarePeriod(schedule, period)),
-    ...listOccurrences(schedule, interval).flatMap((item) => checkOccurrence(schedule, item)),
-  ];
+  const checkSource = getChecker(schedule);
+  const sources = [...listCarePeriods(schedule, interval), ...listOccurrences(schedule, interval)];
+  const violations = sources.flatMap(checkSource);
   return groupViolations(violations, timeZone)
     .filter((conflict) => containsDate(range, conflict.date))
     .sort(
