@@ -31,10 +31,10 @@ const { result } = concurrently(
       env,
       command: `poetry run uvicorn config.asgi:application --host 0.0.0.0 --port ${apiPort} --lifespan off --no-access-log`,
     },
-    { cwd: 'server', env, command: 'poetry run celery -A config beat --loglevel WARNING' },
+    { cwd: 'server', env, command: 'poetry run celery --quiet -A config beat --loglevel WARNING' },
     { cwd: 'dev', env, command: `expo start --dev-client --port ${appPort}` },
   ],
   // Raw mode leaves the terminal to Expo, for its QR code and key commands.
-  { raw: true, killOthersOn: ['success', 'failure'] },
+  { raw: true, killOthersOn: ['success', 'failure'], successCondition: 'first' },
 );
 result.catch(() => process.exit(1));
