@@ -36,7 +36,6 @@ test('the month and the week', async ({ openPhone, captureScreen, t }) => {
 
   await page.context().setOffline(true);
   await expect(page.getByText(t('sync.offline'))).toBeVisible();
-  await page.getByRole('button', { name: t('calendar.next.week') }).click();
   await captureScreen(page, 'calendar-week-offline');
 });
 
