@@ -11,7 +11,7 @@ test('the Care tab of a new household', async ({ openPhone, captureScreen, t }) 
   await expect(page.getByText(t('care.careNeed.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'care-empty');
 
-  await page.getByRole('button', { name: t('care.careNeed.add') }).click();
+  await page.getByRole('button', { name: t('care.careNeed.add'), exact: true }).click();
   await page.getByRole('button', { name: t('common.save') }).click();
   await expect(page.getByText(t('care.careNeed.nameRequired'))).toBeVisible();
   await captureScreen(page, 'care-need-invalid');
